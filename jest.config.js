@@ -1,0 +1,35 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@expo',
+  'expo',
+  'standard-navigation',
+];
+
+const transformIgnorePatterns = [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`];
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test/phone', '<rootDir>/src'],
+    transformIgnorePatterns,
+  };
+}
+
+export default {
+  // The first render of the app transforms React Native, which is slow on a cold cache.
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'unit',
+      testEnvironment: 'node',
+      roots: ['<rootDir>/test/unit', '<rootDir>/src'],
+      transformIgnorePatterns,
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};

@@ -1,0 +1,14 @@
+export const MAX_AMOUNT_ML = 1000;
+export const MAX_COUNT = 1000;
+export const MAX_STEP_LENGTH = 500;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_NAME_LENGTH = 80;
+export const MAX_LINE_COUNT = 30;
+export const MAX_STEP_COUNT = 30;
+export const MAX_OWN_RECIPE_COUNT = 1000;
+export const MAX_SERVINGS = 8;
+export const MAX_PARTY_GLASSES = 200;
+export const MAX_STARS = 5;
+export const MAX_PREP_MINUTES = 60;
+export const PREP_MINUTES_STEP = 5;
+export const LOW_SUGAR_MAX_G = 5;

@@ -1,0 +1,5 @@
+import { unavailableSyncStore } from './unavailableSyncStore.js';
+
+export function createPlatformSyncStore() {
+  return unavailableSyncStore;
+}

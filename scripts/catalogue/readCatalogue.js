@@ -5,7 +5,11 @@ import path from 'node:path';
 const CATALOGUE_DIRECTORY = 'assets/catalogue';
 
 export function readJson(filePath) {
-  return JSON.parse(readFileSync(filePath, 'utf8'));
+  try {
+    return JSON.parse(readFileSync(filePath, 'utf8'));
+  } catch (cause) {
+    throw new Error(`Cannot read ${filePath}: ${cause.message}`, { cause });
+  }
 }
 
 function readJsonDirectory(directoryName) {

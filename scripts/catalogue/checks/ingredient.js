@@ -1,0 +1,73 @@
+import { checkLines } from './lines.js';
+import { checkClaims, checkStepAmounts, createWordPattern } from './wording.js';
+
+// These contain alcohol or can ferment to it; egg would be raw in a drink.
+const EXCLUDED_NAME = createWordPattern([
+  'bitters',
+  'angostura',
+  'extract',
+  'kombucha',
+  'kefir',
+  'boza',
+  '[sş]algam',
+  'eggs?',
+  'yumurta',
+  '(?<!non-alcoholic[- ](sparkling[- ])?)(gin|rum|whisky|tequila|vodka|brandy|liqueur|vermouth|wine)(?![- ]vinegar)',
+]);
+
+export function isImitationSpirit(ingredient) {
+  return ingredient.category === 'non-alcoholic-spirit';
+}
+
+function checkExclusion({ id, name }) {
+  const excludedName = [id, ...Object.values(name)].join(', ').match(EXCLUDED_NAME)?.[0];
+  return excludedName ? [`"${excludedName}" is an excluded ingredient`] : [];
+}
+
+function checkSubstitutes(ingredient, ingredientsById) {
+  return ingredient.substituteIds.flatMap((id) => {
+    const substitute = ingredientsById.get(id);
+    if (!substitute) return [`unknown substitute "${id}"`];
+    if (id === ingredient.id) return ['lists itself as a substitute'];
+    if (isImitationSpirit(substitute) && !isImitationSpirit(ingredient)) {
+      return [`imitation spirit "${id}" may substitute only for another`];
+    }
+    return [];
+  });
+}
+
+function checkFlags(ingredient, ingredientsById) {
+  const homemadeLines = ingredient.homemade?.ingredients ?? [];
+  const expectedFlags = new Set(
+    homemadeLines.flatMap((line) => ingredientsById.get(line.ingredientId)?.contains ?? []),
+  );
+  if (ingredient.nutrition.caffeineMg > 0) expectedFlags.add('caffeine');
+  if (isImitationSpirit(ingredient)) expectedFlags.add('trace-alcohol');
+  return [...expectedFlags]
+    .filter((flag) => !ingredient.contains.includes(flag))
+    .map((flag) => `contains lacks the flag "${flag}"`);
+}
+
+function checkHomemade({ homemade }, ingredientsById) {
+  if (!homemade) return [];
+  const messages = [
+    ...checkLines(homemade.ingredients, ingredientsById),
+    ...checkStepAmounts(homemade.steps),
+  ];
+  return messages.map((message) => `homemade: ${message}`);
+}
+
+function checkAddLast({ carbonated, addLast }) {
+  return carbonated && !addLast ? ['carbonated requires addLast'] : [];
+}
+
+export function checkIngredient(ingredient, ingredientsById) {
+  return [
+    ...checkExclusion(ingredient),
+    ...checkSubstitutes(ingredient, ingredientsById),
+    ...checkFlags(ingredient, ingredientsById),
+    ...checkHomemade(ingredient, ingredientsById),
+    ...checkAddLast(ingredient),
+    ...checkClaims([ingredient.description]),
+  ];
+}

@@ -1,7 +1,3 @@
-export function indexById(entries) {
-  return new Map(entries.map((entry) => [entry.id, entry]));
-}
-
 export function getRequiredIngredientIds(recipe) {
   return recipe.ingredients.filter((line) => !line.optional).map((line) => line.ingredientId);
 }

@@ -1,6 +1,7 @@
 // Usage: npm run catalogue:balance [-- <family> ...]
+import { indexById } from '../../src/domain/book.js';
 import { computeBalance } from './balance.js';
-import { hasKnownIngredients, indexById } from './entries.js';
+import { hasKnownIngredients } from './entries.js';
 import { selectRecipes } from './families.js';
 import { readCatalogue, readRecipesByFamily } from './readCatalogue.js';
 

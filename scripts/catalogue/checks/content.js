@@ -1,4 +1,5 @@
-import { collectProblems, indexById } from '../entries.js';
+import { indexById } from '../../../src/domain/book.js';
+import { collectProblems } from '../entries.js';
 import { findDuplicates } from './duplicates.js';
 import { checkIngredient } from './ingredient.js';
 import { findBrokenTipLinks, findUnusedIngredients } from './links.js';

@@ -7,13 +7,9 @@ import {
   STYLES,
   TIP_CATEGORIES,
 } from '../../../src/constants/vocabulary.js';
+import { indexById } from '../../../src/domain/book.js';
 import { computeNutrition, isLowSugar } from '../../../src/domain/nutrition.js';
-import {
-  collectProblems,
-  getRequiredIngredientIds,
-  hasKnownIngredients,
-  indexById,
-} from '../entries.js';
+import { collectProblems, getRequiredIngredientIds, hasKnownIngredients } from '../entries.js';
 import { isImitationSpirit } from './ingredient.js';
 
 const FACETS = [

@@ -1,4 +1,5 @@
-import { collectProblems, indexById } from '../entries.js';
+import { indexById } from '../../../src/domain/book.js';
+import { collectProblems } from '../entries.js';
 
 export function findBrokenTipLinks({ recipes, tips }) {
   const recipesById = indexById(recipes);

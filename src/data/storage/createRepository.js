@@ -94,9 +94,11 @@ export function createRepository({
     await refreshKey(key);
     if (corruptTexts.has(key)) await quarantineKey(key);
     // The erase must be the first write of its generation.
-    if (isEraseQueued) return;
+    if (isEraseQueued) {
+      dirtyKeys.add(key);
+      return;
+    }
 
-    dirtyKeys.delete(key);
     const value = createValue(key, getUserData());
     if (value.text === getKnownText(key)) return;
     byteCounts.set(key, countUtf8Bytes(value.text ?? ''));
@@ -127,6 +129,7 @@ export function createRepository({
     let hasSucceeded = true;
     for (const key of PARTITIONS.keys()) {
       if (!dirtyKeys.has(key)) continue;
+      dirtyKeys.delete(key);
       try {
         await writeKey(key);
       } catch {

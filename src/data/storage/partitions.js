@@ -1,5 +1,6 @@
 // A partition is the part of the user data that one storage key holds. It has three functions:
-// - selectData(userData) returns the data to store, or null if the key is to be removed.
+// - selectData(userData) returns the data to store, or null if the key is to be removed. The
+//   data is sorted, or two browser tabs would keep rewriting each other's equal values.
 // - parseData(json) returns `{ data, isIntact }`; `data` is the valid part, or null.
 // - mergeData(userData, data, baseData) returns `userData` with stored data merged in;
 //   `baseData` is what the key held at its previous read or write.
@@ -61,7 +62,10 @@ const settingsPartition = {
 };
 
 const lostNotesPartition = {
-  selectData: ({ lostNotes }) => (Object.keys(lostNotes).length > 0 ? lostNotes : null),
+  selectData({ lostNotes }) {
+    const entries = Object.entries(lostNotes).sort();
+    return entries.length > 0 ? Object.fromEntries(entries) : null;
+  },
   parseData: (json) => parseWithSchema(lostNotesSchema, json),
   mergeData: (userData, data, baseData) => ({
     ...userData,
@@ -75,7 +79,6 @@ function createRecordPartition(kind, shardIndex) {
     selectData({ records }) {
       const recordList = Object.values(records[kind])
         .filter((record) => getShardIndex(kind, record) === shardIndex)
-        // Sorted, so that two browser tabs serialise equal records to equal text.
         .sort((first, second) => (first[keyField] < second[keyField] ? -1 : 1));
       return recordList.length > 0 ? recordList : null;
     },

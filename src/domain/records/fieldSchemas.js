@@ -38,10 +38,14 @@ export const idSchema = v.pipe(
   v.check((id) => id !== '' && id.length <= MAX_ID_LENGTH && !(id in Object.prototype)),
 );
 
-/** Exactly the output format of `Date.prototype.toISOString`. */
+/** Accepts an ISO 8601 time with any UTC offset and outputs the `toISOString` format. */
 export const timestampSchema = v.pipe(
   v.string(),
-  v.check((timestamp) => new Date(timestamp).toJSON() === timestamp),
+  v.isoTimestamp(),
+  v.transform((timestamp) => new Date(timestamp.replace(' ', 'T')).toJSON()),
+  // toJSON returns null for an invalid date, and six year digits beyond 9999.
+  v.string(),
+  v.isoTimestamp(),
 );
 
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH);

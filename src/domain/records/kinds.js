@@ -6,6 +6,7 @@ import {
   MAX_OWN_RECIPE_COUNT,
   MAX_PARTY_GLASSES,
   MAX_PREP_MINUTES,
+  MAX_REST_MINUTES,
   MAX_SERVINGS,
   MAX_STARS,
 } from '../../constants/limits.js';
@@ -29,6 +30,8 @@ import {
 /** Version of stored values, cloud snapshots and backup files. */
 export const FORMAT_VERSION = 1;
 
+const revisionsSchema = v.optional(v.pipe(v.array(idSchema), v.nonEmpty()), ['initial']);
+
 /**
  * @param keyField Field that identifies a record within its kind.
  * @param content Schemas of the fields that the user edits. Tombstones omit them.
@@ -50,7 +53,7 @@ function defineKind({
   const commonFields = {
     [keyField]: idSchema,
     updatedAt: timestampSchema,
-    ...(hasRevisions && { revisions: v.optional(v.array(idSchema), []) }),
+    ...(hasRevisions && { revisions: revisionsSchema }),
   };
   const liveSchema = v.object({
     ...commonFields,
@@ -120,7 +123,7 @@ export const RECORD_KINDS = {
       glass: v.picklist(GLASSES),
       temperature: v.picklist(TEMPERATURES),
       prepMinutes: createIntegerSchema(1, MAX_PREP_MINUTES),
-      restMinutes: createIntegerSchema(0, Number.MAX_SAFE_INTEGER),
+      restMinutes: createIntegerSchema(0, MAX_REST_MINUTES),
       difficulty: v.picklist(DIFFICULTIES),
       baseServings: createIntegerSchema(1, MAX_SERVINGS),
       imageAsset: idSchema,

@@ -13,6 +13,13 @@ export const settingsSchema = v.object({
   lastSyncAt: v.nullable(timestampSchema),
 });
 
+const preferencesSchema = v.partial(v.pick(settingsSchema, ['appearance', 'unit', 'language']));
+
+/** Returns the settings that the user sets directly. Throws on a value outside its list. */
+export function parsePreferences(preferences) {
+  return v.parse(preferencesSchema, preferences);
+}
+
 const markerNamesSchema = v.array(v.string());
 
 export const cloudSchema = v.object({

@@ -60,7 +60,7 @@ export function createSyncEngine({ store, localData, syncStore, createId, now })
   }
 
   async function handleFailure(error) {
-    failureReason = error instanceof SyncError ? error.reason : 'unavailable';
+    failureReason = error.name === 'SyncError' ? error.reason : 'unavailable';
     if (failureReason === 'storage-full') localData.setStorageProblem('storage-full', true);
     if (failureReason === 'erased-elsewhere') {
       await localData.updateDeviceState({

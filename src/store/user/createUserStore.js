@@ -4,7 +4,7 @@ import { parseBackup, serialiseBackup } from '../../data/backup/backupFormat.js'
 import { applyDeletions, applySaves } from '../../domain/records/edit.js';
 import { restoreRecords, summariseImport } from '../../domain/records/importRecords.js';
 import { mergeRecords } from '../../domain/records/merge.js';
-import { createDefaultUserData } from '../../domain/records/userData.js';
+import { createDefaultUserData, parsePreferences } from '../../domain/records/userData.js';
 import { createLocalData } from './createLocalData.js';
 import { createSyncEngine } from './createSyncEngine.js';
 
@@ -52,8 +52,8 @@ export async function createUserStore({
       return commitEdit(nextRecords, { checkCapacity: false });
     },
 
-    updateSettings(settings) {
-      localData.updateDeviceState({ settings });
+    updateSettings(preferences) {
+      localData.updateDeviceState({ settings: parsePreferences(preferences) });
     },
 
     dismissLostNote: localData.dismissLostNote,

@@ -60,16 +60,26 @@ function expectNoLostEdit(simulation) {
   expect([...simulation.writtenVersions]).toEqual(expect.arrayContaining(listVersions(records)));
 }
 
+async function checkCommand(simulation, command) {
+  const entryCount = simulation.entries.size;
+  const previousStates = simulation.devices.map((device) => device.getState());
+  await simulation.runCommand(command);
+
+  if (simulation.entries.size !== entryCount) {
+    expectNoErasedVersion(simulation, await simulation.pullCloudRecords());
+  }
+  if (command.type !== 'completeRequest') return;
+  // A late response must not change a device whose sync is off, as it is after an erase.
+  for (const [deviceIndex, { settings, records }] of previousStates.entries()) {
+    if (settings.syncEnabled) continue;
+    expect(simulation.devices[deviceIndex].getState().records).toBe(records);
+  }
+}
+
 async function checkSchedule(schedule) {
   const simulation = await createSimulation();
   try {
-    for (const command of schedule) {
-      const entryCount = simulation.entries.size;
-      await simulation.runCommand(command);
-      if (simulation.entries.size !== entryCount) {
-        expectNoErasedVersion(simulation, await simulation.pullCloudRecords());
-      }
-    }
+    for (const command of schedule) await checkCommand(simulation, command);
     await simulation.releaseRequests();
     await simulation.runOnEveryDevice('sync');
     // The second pass confirms accounts; the third sees the erases that this completes.

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, statSync } from 'node:fs';
+import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { LANGUAGES } from '../../src/constants/vocabulary.js';
 import { readJson } from './readCatalogue.js';
@@ -19,9 +19,6 @@ export function readImageSizes() {
 
 export function readStringsByLanguage() {
   return Object.fromEntries(
-    LANGUAGES.map((language) => {
-      const filePath = `src/i18n/${language}.json`;
-      return [language, existsSync(filePath) ? readJson(filePath) : {}];
-    }),
+    LANGUAGES.map((language) => [language, readJson(`src/i18n/${language}.json`)]),
   );
 }

@@ -12,3 +12,4 @@ export const MAX_STARS = 5;
 export const MAX_PREP_MINUTES = 60;
 export const PREP_MINUTES_STEP = 5;
 export const LOW_SUGAR_MAX_G = 5;
+export const MAX_REST_MINUTES = 4320;

@@ -1,6 +1,7 @@
 // Closed value lists of the catalogue. Array order is display order.
 
 export const LANGUAGES = ['en', 'tr'];
+export const APPEARANCES = ['system', 'light', 'dark'];
 export const STYLES = ['classic', 'tropical', 'creamy', 'citrus', 'fizzy'];
 export const MOODS = ['refreshing', 'calm', 'energetic', 'cheerful', 'cosy', 'elegant'];
 export const SEASONS = ['spring', 'summer', 'autumn', 'winter'];

@@ -109,6 +109,7 @@ export const RECORD_KINDS = {
       name: nameSchema,
       category: v.picklist(INGREDIENT_CATEGORIES),
       contains: createSubsetSchema(CONTAINS_FLAGS),
+      isContainsComplete: v.optional(v.boolean(), false),
     },
   }),
   ownRecipes: defineKind({

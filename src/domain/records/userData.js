@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 
 import { DISPLAY_UNITS } from '../../constants/units.js';
-import { LANGUAGES } from '../../constants/vocabulary.js';
+import { APPEARANCES, LANGUAGES } from '../../constants/vocabulary.js';
 import { idSchema, timestampSchema } from './fieldSchemas.js';
 import { createEmptyRecords } from './recordMaps.js';
 
 export const settingsSchema = v.object({
-  appearance: v.picklist(['system', 'light', 'dark']),
+  appearance: v.picklist(APPEARANCES),
   unit: v.picklist(DISPLAY_UNITS),
   language: v.picklist(LANGUAGES),
   syncEnabled: v.boolean(),

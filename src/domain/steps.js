@@ -1,0 +1,59 @@
+const SECONDS_PER_TIME_UNIT = [
+  { pattern: /^(sec|saniye|sn\b)/i, seconds: 1 },
+  { pattern: /^(min(s?\b|ute)|dakika|dk\b)/i, seconds: 60 },
+  { pattern: /^(hour|hrs?\b|saat)/i, seconds: 3600 },
+];
+
+/**
+ * Converts a user's step texts to steps. A text that is unchanged from `sourceSteps` resolves to
+ * that step, which keeps its translation, ingredients and duration.
+ */
+export function resolveSteps(texts, sourceSteps) {
+  return texts.map(
+    (text) =>
+      sourceSteps.find((step) => step.en === text || step.tr === text) ?? {
+        en: text,
+        tr: text,
+        uses: [],
+        isEdited: true,
+      },
+  );
+}
+
+/** Returns the timer duration of `step`, or null. An edited step must name exactly one. */
+export function getStepSeconds(step) {
+  if (!step.isEdited) return step.seconds ?? null;
+
+  const durations = [];
+  for (const [, number, word] of step.en.matchAll(/(\d[\d.,/]*)\s*([a-z]+)/gi)) {
+    const timeUnit = SECONDS_PER_TIME_UNIT.find(({ pattern }) => pattern.test(word));
+    if (timeUnit) durations.push(Math.round(Number(number.replace(',', '.')) * timeUnit.seconds));
+  }
+  return durations.length === 1 && durations[0] > 0 ? durations[0] : null;
+}
+
+/**
+ * Lists the resolved lines to show beside `step`. An edited step does not say what it uses, so it
+ * gets the lines that the user must not miss: those that are replaced or left out.
+ */
+export function listStepLines(step, resolvedLines) {
+  return resolvedLines.filter((line) =>
+    step.isEdited
+      ? line.isSubstituted || line.status === 'avoided'
+      : step.uses.includes(line.ingredientId),
+  );
+}
+
+export function getRemainingSeconds(endsAtMs, nowMs) {
+  return Math.max(0, Math.ceil((endsAtMs - nowMs) / 1000));
+}
+
+/** Formats `totalSeconds` as m:ss, or h:mm:ss from one hour. */
+export function formatCountdown(totalSeconds) {
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return hours > 0
+    ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`
+    : `${minutes}:${seconds}`;
+}

@@ -1,0 +1,23 @@
+/** Typed spellings of each unit in both languages, without case or accents. */
+export const UNIT_ALIASES = {
+  ml: ['ml', 'cc', 'millilitre', 'millilitres', 'milliliter', 'milliliters', 'mililitre'],
+  cl: ['cl'],
+  litre: ['l', 'lt', 'litre', 'litres', 'liter', 'liters'],
+  oz: ['oz', 'fl oz', 'ounce', 'ounces', 'ons'],
+  g: ['g', 'gr', 'gram', 'grams'],
+  tsp: ['tsp', 'teaspoon', 'teaspoons', 'cay kasigi'],
+  tbsp: ['tbsp', 'tablespoon', 'tablespoons', 'yemek kasigi'],
+  dash: ['dash', 'dashes', 'fiske'],
+  pinch: ['pinch', 'pinches', 'tutam'],
+  piece: ['pc', 'pcs', 'piece', 'pieces', 'whole', 'adet', 'tane'],
+  slice: ['slice', 'slices', 'dilim'],
+  wedge: ['wedge', 'wedges', 'iri dilim'],
+  strip: ['strip', 'strips', 'serit'],
+  leaf: ['leaf', 'leaves', 'yaprak'],
+  sprig: ['sprig', 'sprigs', 'dal'],
+  stick: ['stick', 'sticks', 'cubuk'],
+  stalk: ['stalk', 'stalks', 'sap'],
+  pod: ['pod', 'pods'],
+  bag: ['bag', 'bags', 'poset'],
+  scoop: ['scoop', 'scoops', 'top'],
+};

@@ -1,0 +1,73 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { PILL_RADIUS, TOUCH_TARGET } from '../constants/layout.js';
+import { useTheme } from '../hooks/useTheme.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+import { getSpaceKeyProps } from './Touchable.js';
+
+/**
+ * A selectable chip that calls `onToggle(value, isNowSelected)`. It is built on Paper's ripple
+ * because Paper's own Chip exposes no checked state and clips its label.
+ */
+export const Chip = memo(function Chip({
+  value,
+  label,
+  isSelected,
+  onToggle,
+  tint,
+  role = 'checkbox',
+}) {
+  const { colors } = useTheme();
+  const fill = tint ?? colors.pill;
+  const colorStyle = isSelected
+    ? { backgroundColor: fill, borderColor: fill }
+    : { borderColor: tint ?? colors.outline };
+  const handlePress = () => onToggle(value, !isSelected);
+  return (
+    <TouchableRipple
+      borderless
+      role={role}
+      aria-checked={isSelected}
+      onPress={handlePress}
+      style={styles.target}
+      {...getSpaceKeyProps(role, handlePress)}
+    >
+      <View style={[styles.pill, tint && styles.tintedPill, colorStyle]}>
+        {isSelected && <Icon name="check" size={16} color="onPill" />}
+        <AppText
+          variant="labelLarge"
+          color={isSelected ? 'onPill' : 'onSurface'}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </View>
+    </TouchableRipple>
+  );
+});
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: 4,
+    borderRadius: 8,
+  },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    paddingHorizontal: 13,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderRadius: PILL_RADIUS,
+  },
+  tintedPill: { paddingHorizontal: 8, paddingVertical: 5, borderWidth: 1.5 },
+  label: { fontWeight: '500' },
+});

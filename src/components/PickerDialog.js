@@ -1,0 +1,37 @@
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { GUTTER } from '../constants/layout.js';
+import { searchByName } from '../domain/search.js';
+import { useLocale } from '../hooks/useLocale.js';
+import { useScrollReset } from '../hooks/useScrollReset.js';
+import { AppDialog } from './AppDialog.js';
+import { RecyclingList } from './Grid.js';
+import { SearchField } from './SearchField.js';
+
+/** A searchable list of recipes or ingredients. */
+export function PickerDialog({ title, searchLabel, items, renderRow, renderEmpty, onDismiss }) {
+  const { language } = useLocale();
+  const listRef = useRef(null);
+  const [query, setQuery] = useState('');
+  const foundItems = useMemo(() => searchByName(items, query, language), [items, query, language]);
+  useScrollReset(listRef, query);
+  return (
+    <AppDialog isTall title={title} onDismiss={onDismiss}>
+      <SearchField
+        label={searchLabel}
+        value={query}
+        onChangeText={setQuery}
+        style={styles.search}
+      />
+      <RecyclingList
+        ref={listRef}
+        data={foundItems}
+        renderItem={({ item }) => renderRow(item)}
+        ListEmptyComponent={renderEmpty(query)}
+      />
+    </AppDialog>
+  );
+}
+
+const styles = StyleSheet.create({ search: { marginHorizontal: GUTTER, marginBottom: 8 } });

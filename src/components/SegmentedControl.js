@@ -1,0 +1,69 @@
+import { View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { PILL_RADIUS, TOUCH_TARGET } from '../constants/layout.js';
+import { createThemedStyles, useTheme } from '../hooks/useTheme.js';
+import { AppText } from './AppText.js';
+import { getSpaceKeyProps } from './Touchable.js';
+
+/** Built on Paper's ripple because Paper's SegmentedButtons exposes no checked state. */
+export function SegmentedControl({ label, values, selectedValue, getLabel, onChange, style }) {
+  const styles = useStyles();
+  const selectedColor = useTheme().dark ? 'onPrimaryContainer' : 'primary';
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {values.map((value) => {
+        const isSelected = value === selectedValue;
+        const handlePress = () => onChange(value);
+        return (
+          <TouchableRipple
+            key={value}
+            borderless
+            role="radio"
+            aria-checked={isSelected}
+            onPress={handlePress}
+            style={styles.target}
+            {...getSpaceKeyProps('radio', handlePress)}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <AppText
+                variant="labelLarge"
+                color={isSelected ? selectedColor : 'onSurfaceVariant'}
+                style={!isSelected && styles.label}
+              >
+                {getLabel(value)}
+              </AppText>
+            </View>
+          </TouchableRipple>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: '100%',
+    borderRadius: PILL_RADIUS,
+    backgroundColor: colors.surfaceVariant,
+  },
+  target: {
+    flexGrow: 1,
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    padding: 3,
+    borderRadius: PILL_RADIUS,
+  },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 11,
+    borderRadius: PILL_RADIUS,
+  },
+  selectedSegment: { backgroundColor: colors.selectedSegment },
+  label: { fontWeight: '500' },
+}));

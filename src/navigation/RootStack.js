@@ -1,0 +1,63 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { NotFound } from '../components/NotFound.js';
+import { useReducedMotion } from '../hooks/useReducedMotion.js';
+import { BuyNextScreen } from '../screens/bar/BuyNextScreen.js';
+import { PrepScreen } from '../screens/bar/PrepScreen.js';
+import { ShoppingScreen } from '../screens/bar/ShoppingScreen.js';
+import { CookScreen } from '../screens/cook/CookScreen.js';
+import { FilterSheet } from '../screens/discover/FilterSheet.js';
+import { EditRecipeScreen, NewRecipeScreen } from '../screens/editor/EditorScreens.js';
+import { HomemadeScreen } from '../screens/ingredients/HomemadeScreen.js';
+import { IngredientScreen } from '../screens/ingredients/IngredientScreen.js';
+import { PartyScreen } from '../screens/party/PartyScreen.js';
+import { NoteScreen } from '../screens/recipe/NoteScreen.js';
+import { RecipeScreen } from '../screens/recipe/RecipeScreen.js';
+import { AvoidScreen } from '../screens/settings/AvoidScreen.js';
+import { PUSHED_PRESENTATION } from './ScreenFrame';
+import { ScreenLayout } from './ScreenLayout.js';
+import { Tabs } from './Tabs.js';
+
+const Stack = createNativeStackNavigator();
+
+const SHEET_OPTIONS = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+// Each screen hosts its own dialogs, so that they read its state and appear above a native modal.
+const renderScreenLayout = ({ route, children }) => (
+  <ScreenLayout route={route}>
+    <Portal.Host>{children}</Portal.Host>
+  </ScreenLayout>
+);
+
+// With inline requires, `getComponent` defers loading a screen's modules until it first opens.
+export const RootStack = memo(function RootStack() {
+  const animation = useReducedMotion() ? 'fade' : 'default';
+  return (
+    <Stack.Navigator
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false, presentation: PUSHED_PRESENTATION, animation }}
+    >
+      <Stack.Screen name="Tabs" component={Tabs} options={{ presentation: 'card' }} />
+      <Stack.Screen name="Filters" getComponent={() => FilterSheet} options={SHEET_OPTIONS} />
+      <Stack.Screen name="Recipe" getComponent={() => RecipeScreen} />
+      <Stack.Screen name="EditRecipe" getComponent={() => EditRecipeScreen} />
+      <Stack.Screen name="NewRecipe" getComponent={() => NewRecipeScreen} />
+      <Stack.Screen name="Cook" getComponent={() => CookScreen} />
+      <Stack.Screen name="Note" getComponent={() => NoteScreen} />
+      <Stack.Screen name="Ingredient" getComponent={() => IngredientScreen} />
+      <Stack.Screen name="Homemade" getComponent={() => HomemadeScreen} />
+      <Stack.Screen name="BuyNext" getComponent={() => BuyNextScreen} />
+      <Stack.Screen name="Prep" getComponent={() => PrepScreen} />
+      <Stack.Screen name="Shopping" getComponent={() => ShoppingScreen} />
+      <Stack.Screen name="Party" getComponent={() => PartyScreen} />
+      <Stack.Screen name="Avoid" getComponent={() => AvoidScreen} />
+      <Stack.Screen name="NotFound" getComponent={() => NotFound} />
+    </Stack.Navigator>
+  );
+});

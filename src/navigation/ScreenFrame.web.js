@@ -1,0 +1,40 @@
+import { useNavigationState } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+// Under a card, the covered screen gets `display: none`; FlashList then measures every row as zero
+// high and mounts them all. Under a transparent modal it keeps its layout, and this frame hides it.
+export const PUSHED_PRESENTATION = 'transparentModal';
+
+/** Hides a covered screen from sight, keyboard and screen readers, and restores its focus. */
+export function ScreenFrame({ route, children }) {
+  const frameRef = useRef(null);
+  const lastFocusedRef = useRef(null);
+  const isCurrent = useNavigationState((state) => state.routes[state.index].key === route.key);
+  const isUnderSheet = useNavigationState((state) => state.routes[state.index].name === 'Filters');
+  const isInStack = useNavigationState((state) => state.type === 'stack');
+
+  useEffect(() => {
+    if (!isCurrent || !isInStack || frameRef.current.contains(document.activeElement)) return;
+    (lastFocusedRef.current ?? frameRef.current).focus({ preventScroll: true });
+  }, [isCurrent, isInStack]);
+
+  return (
+    <View
+      ref={frameRef}
+      tabIndex={-1}
+      inert={!isCurrent}
+      style={[styles.frame, !isCurrent && !isUnderSheet && styles.hidden]}
+      onFocus={(event) => {
+        lastFocusedRef.current = event.target;
+      }}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, outlineStyle: 'none' },
+  hidden: { visibility: 'hidden' },
+});

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppDialog, DialogBody } from '../../components/AppDialog.js';
+import { Heading } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
+import { LineList } from '../../components/LineList.js';
+import { listStepLines } from '../../domain/steps.js';
+import { useLocale } from '../../hooks/useLocale.js';
+
+export function StepIngredients({ step, lines }) {
+  const { t } = useLocale();
+  const [isShowingAll, setIsShowingAll] = useState(false);
+  const stepLines = listStepLines(step, lines);
+  return (
+    <View style={styles.container}>
+      {stepLines.length > 0 && (
+        <>
+          <Heading variant="labelLarge" color="onSurfaceVariant">
+            {t(step.isEdited ? 'cook.remember' : 'cook.inThisStep')}
+          </Heading>
+          <LineList lines={stepLines} isLarge />
+        </>
+      )}
+      <Button
+        mode="text"
+        icon="ingredientsOutline"
+        label={t('cook.allIngredients')}
+        style={styles.showAll}
+        onPress={() => setIsShowingAll(true)}
+      />
+      {isShowingAll && (
+        <AppDialog title={t('cook.allIngredients')} onDismiss={() => setIsShowingAll(false)}>
+          <DialogBody>
+            <LineList lines={lines} isLarge style={styles.dialogLines} />
+          </DialogBody>
+        </AppDialog>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 8 },
+  showAll: { alignSelf: 'flex-start', marginLeft: -8 },
+  dialogLines: { marginHorizontal: -12 },
+});

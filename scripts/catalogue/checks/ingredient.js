@@ -15,8 +15,20 @@ const EXCLUDED_NAME = createWordPattern([
   '(?<!non-alcoholic[- ](sparkling[- ])?)(gin|rum|whisky|tequila|vodka|brandy|liqueur|vermouth|wine)(?![- ]vinegar)',
 ]);
 
+// Per 100 g; just above the lactose in milk.
+const MAX_UNSWEETENED_SUGAR_G = 6;
+
 export function isImitationSpirit(ingredient) {
   return ingredient.category === 'non-alcoholic-spirit';
+}
+
+function hasCaffeine({ contains }) {
+  return contains.includes('caffeine');
+}
+
+// The `carbsG` condition excludes nuts and pulses, whose carbohydrate is mostly starch and fibre.
+function isSweet({ nutrition: { sugarG, carbsG } }) {
+  return sugarG > MAX_UNSWEETENED_SUGAR_G && sugarG > carbsG / 2;
 }
 
 function checkExclusion({ id, name }) {
@@ -31,6 +43,13 @@ function checkSubstitutes(ingredient, ingredientsById) {
     if (id === ingredient.id) return ['lists itself as a substitute'];
     if (isImitationSpirit(substitute) && !isImitationSpirit(ingredient)) {
       return [`imitation spirit "${id}" may substitute only for another`];
+    }
+    // Caffeine and sugar are computed without substitutes, so a substitute must not introduce them.
+    if (hasCaffeine(substitute) && !hasCaffeine(ingredient)) {
+      return [`is caffeine-free but substitute "${id}" contains caffeine`];
+    }
+    if (isSweet(substitute) && !isSweet(ingredient)) {
+      return [`is unsweetened but substitute "${id}" is sweet`];
     }
     return [];
   });

@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { Dimensions } from 'react-native';
 
 import { App } from '../App.js';
 import { backupFiles } from '../src/data/backup/backupFiles';
@@ -23,6 +24,9 @@ syncStore.setDelayMs(switches.cloud === 'slow' ? SLOW_CLOUD_DELAY_MS : 0);
 const failingStorage = createMemoryStorage();
 failingStorage.setWriteFailure(true);
 const storage = switches.storage === 'failing' ? failingStorage : deviceStorage;
+
+// Browsers always report a font scale of 1; this shows the layouts that large text gets on a phone.
+Dimensions.get('window').fontScale = Number(switches.fontScale ?? 1);
 
 function DevApp() {
   return (

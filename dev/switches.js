@@ -1,5 +1,5 @@
 const STORAGE_KEY = 'dev-switches';
-const SWITCH_NAMES = ['cloud', 'catalogue', 'storage', 'seed'];
+const SWITCH_NAMES = ['cloud', 'catalogue', 'storage', 'seed', 'fontScale'];
 
 /**
  * Reads the stand-in switches from the address, such as `/?cloud=signed-out`. They last for the

@@ -22,7 +22,7 @@ export function Heading({ level = 2, variant = 'titleMedium', ...props }) {
 export function LiveText({ children, ...props }) {
   useAnnouncement(children);
   return (
-    <AppText aria-live="polite" {...props}>
+    <AppText accessibilityLiveRegion="polite" {...props}>
       {children}
     </AppText>
   );

@@ -35,7 +35,14 @@ export const Chip = memo(function Chip({
       style={styles.target}
       {...getSpaceKeyProps(role, handlePress)}
     >
-      <View style={[styles.pill, tint && styles.tintedPill, colorStyle]}>
+      <View
+        style={[
+          styles.pill,
+          isSelected && styles.selectedPill,
+          tint && styles.tintedPill,
+          colorStyle,
+        ]}
+      >
         {isSelected && <Icon name="check" size={16} color="onPill" />}
         <AppText
           variant="labelLarge"
@@ -56,18 +63,20 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     justifyContent: 'center',
     paddingVertical: 4,
-    borderRadius: 8,
+    borderRadius: 18,
   },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 4,
-    paddingHorizontal: 13,
+    gap: 2,
+    paddingHorizontal: 17,
     paddingVertical: 6,
     borderWidth: 1,
     borderRadius: PILL_RADIUS,
   },
-  tintedPill: { paddingHorizontal: 8, paddingVertical: 5, borderWidth: 1.5 },
+  // The check mark takes the place of padding, so a tap does not reflow the other chips.
+  selectedPill: { paddingLeft: 6, paddingRight: 10 },
+  tintedPill: { paddingLeft: 8, paddingRight: 8, paddingVertical: 5, borderWidth: 1.5 },
   label: { fontWeight: '500' },
 });

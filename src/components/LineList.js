@@ -88,12 +88,8 @@ function LineRow({ line, isLarge, isInset = true, usesLargeUnits }) {
       leading={<IngredientThumbnail ingredient={line.ingredient} />}
       title={line.ingredient.name[language]}
       subtitle={subtitleParts.filter(Boolean).join(' · ') || null}
-      trailing={
-        <>
-          {isSideBySide && amount}
-          {!isLarge && <StatusIcon line={line} />}
-        </>
-      }
+      value={isSideBySide && amount}
+      trailing={!isLarge && <StatusIcon line={line} />}
       onPress={isLarge ? undefined : openIngredient}
     >
       <LineNote
@@ -126,5 +122,5 @@ export function LineList({ lines, label, style, ...rowProps }) {
 
 const styles = StyleSheet.create({
   note: { flexDirection: 'row', gap: 4 },
-  amount: { maxWidth: '36%', textAlign: 'right' },
+  amount: { maxWidth: '50%', textAlign: 'right' },
 });

@@ -8,3 +8,7 @@ export function Overlay({ label, onDismiss, children }) {
     </Modal>
   );
 }
+
+export function OverlayHost({ children }) {
+  return children;
+}

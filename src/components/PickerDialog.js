@@ -9,15 +9,15 @@ import { AppDialog } from './AppDialog.js';
 import { RecyclingList } from './Grid.js';
 import { SearchField } from './SearchField.js';
 
-/** A searchable list of recipes or ingredients. */
-export function PickerDialog({ title, searchLabel, items, renderRow, renderEmpty, onDismiss }) {
+// The query lives inside the portal: state outside it arrives a render late and moves the cursor.
+function SearchableList({ searchLabel, items, renderRow, renderEmpty }) {
   const { language } = useLocale();
   const listRef = useRef(null);
   const [query, setQuery] = useState('');
   const foundItems = useMemo(() => searchByName(items, query, language), [items, query, language]);
   useScrollReset(listRef, query);
   return (
-    <AppDialog isTall title={title} onDismiss={onDismiss}>
+    <>
       <SearchField
         label={searchLabel}
         value={query}
@@ -30,6 +30,15 @@ export function PickerDialog({ title, searchLabel, items, renderRow, renderEmpty
         renderItem={({ item }) => renderRow(item)}
         ListEmptyComponent={renderEmpty(query)}
       />
+    </>
+  );
+}
+
+/** A searchable list of recipes or ingredients. */
+export function PickerDialog({ title, onDismiss, ...listProps }) {
+  return (
+    <AppDialog isTall title={title} onDismiss={onDismiss}>
+      <SearchableList {...listProps} />
     </AppDialog>
   );
 }

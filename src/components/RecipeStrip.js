@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { CARD_RADIUS, GUTTER } from '../constants/layout.js';
@@ -9,48 +9,50 @@ import { AppText } from './AppText.js';
 import { RecipePicture } from './Pictures.js';
 import { Touchable } from './Touchable.js';
 
-const TILE_WIDTH = 104;
+const PICTURE_SIZE = 104;
 const TILE_GAP = 10;
-const TILE_STRIDE = TILE_WIDTH + TILE_GAP;
 const NAME_MARGIN = 5;
-const NAME_LINE_HEIGHT = 17;
-const NAME_LINE_COUNT = 2;
 
-const RecipeTile = memo(function RecipeTile({ recipe }) {
+// Room for two lines of a name, or three in smaller type for a longer name.
+const NAME_HEIGHT = 39;
+const MAX_TWO_LINE_NAME_LENGTH = 22;
+
+const RecipeTile = memo(function RecipeTile({ recipe, width }) {
   const navigation = useNavigation();
   const name = recipe.name[useLocale().language];
+  const isNameLong = name.length > MAX_TWO_LINE_NAME_LENGTH;
   return (
     <Touchable
       aria-label={name}
-      style={styles.tile}
+      style={[styles.tile, { width }]}
       onPress={() => navigation.navigate('Recipe', { id: recipe.id })}
     >
       <RecipePicture imageAsset={recipe.imageAsset} style={styles.picture} />
-      <AppText numberOfLines={NAME_LINE_COUNT} style={styles.name}>
+      <AppText
+        numberOfLines={isNameLong ? 3 : 2}
+        style={[styles.name, isNameLong && styles.longName]}
+      >
         {name}
       </AppText>
     </Touchable>
   );
 });
 
-const renderTile = ({ item }) => <RecipeTile recipe={item} />;
-const getTileLayout = (recipes, index) => ({
-  index,
-  length: TILE_STRIDE,
-  offset: GUTTER + index * TILE_STRIDE,
-});
-
 /** The height of a strip, which does not depend on its recipes. */
 export function useStripHeight() {
-  return (
-    TILE_WIDTH + NAME_MARGIN + Math.ceil(NAME_LINE_COUNT * NAME_LINE_HEIGHT * useLayout().fontScale)
-  );
+  return PICTURE_SIZE + NAME_MARGIN + Math.ceil(NAME_HEIGHT * useLayout().fontScale);
 }
 
 /** A horizontal list of recipes that extends into the gutters of its parent. */
 export function RecipeStrip({ recipes, label }) {
-  const { width } = useLayout();
+  const { width, fontScale } = useLayout();
   const height = useStripHeight();
+  const tileWidth = PICTURE_SIZE * Math.max(1, fontScale);
+  const stride = tileWidth + TILE_GAP;
+  const renderTile = useCallback(
+    ({ item }) => <RecipeTile recipe={item} width={tileWidth} />,
+    [tileWidth],
+  );
   return (
     <FlatList
       horizontal
@@ -58,8 +60,8 @@ export function RecipeStrip({ recipes, label }) {
       aria-label={label}
       data={recipes}
       renderItem={renderTile}
-      getItemLayout={getTileLayout}
-      initialNumToRender={Math.ceil(width / TILE_STRIDE)}
+      getItemLayout={(data, index) => ({ index, length: stride, offset: GUTTER + index * stride })}
+      initialNumToRender={Math.ceil(width / stride)}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
@@ -72,7 +74,8 @@ export function RecipeStrip({ recipes, label }) {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -GUTTER },
   content: { paddingLeft: GUTTER, paddingRight: GUTTER - TILE_GAP },
-  tile: { width: TILE_WIDTH, marginRight: TILE_GAP },
-  picture: { width: TILE_WIDTH, height: TILE_WIDTH, borderRadius: CARD_RADIUS },
-  name: { marginTop: NAME_MARGIN, fontSize: 13, lineHeight: NAME_LINE_HEIGHT, fontWeight: '500' },
+  tile: { marginRight: TILE_GAP },
+  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: CARD_RADIUS },
+  name: { marginTop: NAME_MARGIN, fontSize: 13, lineHeight: 17, fontWeight: '500' },
+  longName: { fontSize: 12, lineHeight: 13 },
 });

@@ -6,12 +6,13 @@ import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 
-/** A list row: `leading`, a title over `subtitle` and `children`, then `trailing`. */
+/** A list row: `leading`, a title over `subtitle` beside `value`, `children` below, then `trailing`. */
 export function Row({
   leading,
   title,
   titleColor,
   subtitle,
+  value,
   trailing,
   isHighlighted,
   isInset,
@@ -35,14 +36,19 @@ export function Row({
     >
       {leading}
       <View style={styles.texts}>
-        <AppText variant="titleSmall" color={titleColor} style={styles.title}>
-          {title}
-        </AppText>
-        {subtitle && (
-          <AppText variant="bodySmall" color="onSurfaceVariant">
-            {subtitle}
-          </AppText>
-        )}
+        <View style={styles.mainLine}>
+          <View style={styles.texts}>
+            <AppText variant="titleSmall" color={titleColor} style={styles.title}>
+              {title}
+            </AppText>
+            {subtitle && (
+              <AppText variant="bodySmall" color="onSurfaceVariant">
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          {value}
+        </View>
         {children}
       </View>
       {trailing}
@@ -77,6 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   insetRow: { paddingHorizontal: 12, backgroundColor: colors.surface },
   highlightedRow: { backgroundColor: colors.secondaryContainer },
+  mainLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   texts: { flex: 1 },
   title: { fontWeight: '500' },
   group: { gap: 2, borderRadius: CARD_RADIUS, overflow: 'hidden' },

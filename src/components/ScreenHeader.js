@@ -20,12 +20,12 @@ export function ScreenHeader({ title, subtitle, isModal, leading, children }) {
       {leading}
       <View style={styles.titles}>
         {title && (
-          <Heading level={1} numberOfLines={2}>
+          <Heading level={1} numberOfLines={3}>
             {title}
           </Heading>
         )}
         {subtitle && (
-          <AppText variant="bodySmall" color="onSurfaceVariant" numberOfLines={2}>
+          <AppText variant="bodySmall" color="onSurfaceVariant" numberOfLines={3}>
             {subtitle}
           </AppText>
         )}

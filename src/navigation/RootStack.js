@@ -1,8 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { NotFound } from '../components/NotFound.js';
+import { OverlayHost } from '../components/Overlay';
 import { useReducedMotion } from '../hooks/useReducedMotion.js';
 import { BuyNextScreen } from '../screens/bar/BuyNextScreen.js';
 import { PrepScreen } from '../screens/bar/PrepScreen.js';
@@ -31,7 +31,7 @@ const SHEET_OPTIONS = {
 // Each screen hosts its own dialogs, so that they read its state and appear above a native modal.
 const renderScreenLayout = ({ route, children }) => (
   <ScreenLayout route={route}>
-    <Portal.Host>{children}</Portal.Host>
+    <OverlayHost>{children}</OverlayHost>
   </ScreenLayout>
 );
 

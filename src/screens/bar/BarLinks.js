@@ -77,10 +77,9 @@ const useStyles = createThemedStyles((colors) => ({
   link: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 2,
     paddingHorizontal: 4,
-    paddingVertical: 8,
+    paddingVertical: 10,
     borderRadius: CARD_RADIUS,
     backgroundColor: colors.surface,
   },

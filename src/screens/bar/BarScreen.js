@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { memo, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -55,6 +56,7 @@ export function BarScreen() {
   const { t, language } = useLocale();
   const { height, fontScale } = useLayout();
   const listRef = useRef(null);
+  useScrollToTop(listRef);
   const overviewHeightRef = useRef(0);
   const [query, setQuery] = useState('');
   const allIngredients = useUserState(selectChecklistIngredients);

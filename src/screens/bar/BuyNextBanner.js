@@ -7,20 +7,31 @@ import { IngredientThumbnail } from '../../components/Pictures.js';
 import { Touchable } from '../../components/Touchable.js';
 import { CARD_RADIUS, THUMBNAIL_SIZE } from '../../constants/layout.js';
 import { useUserState } from '../../hooks/useApp.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { createThemedStyles } from '../../hooks/useTheme.js';
-import { selectIngredient, selectPurchases } from '../../store/selectors.js';
+import { selectBarIds, selectIngredient, selectPurchases } from '../../store/selectors.js';
 import { CartToggle } from './CartToggle.js';
 
-/** Shows the best single purchase. Each text is one line, so the height never changes. */
+const TEXTS_HEIGHT = 52;
+const MIN_SINGLE_LINE_WIDTH = 300;
+
+/** An empty bar gains little from any one purchase, so it is pointed to the best three instead. */
+function selectTopPurchase(state) {
+  return selectBarIds(state).size > 0 ? selectPurchases(state)[0] : undefined;
+}
+
+/** Shows the best single purchase. Its height does not depend on the texts. */
 export function BuyNextBanner({ style }) {
   const styles = useStyles();
   const { t, language } = useLocale();
   const navigation = useNavigation();
+  const { textWidth, fontScale } = useLayout();
+  const lineCount = textWidth >= MIN_SINGLE_LINE_WIDTH ? 1 : 2;
   const ingredient = useUserState((state) =>
-    selectIngredient(state, selectPurchases(state)[0]?.ingredientId),
+    selectIngredient(state, selectTopPurchase(state)?.ingredientId),
   );
-  const count = useUserState((state) => selectPurchases(state)[0]?.recipes.length);
+  const count = useUserState((state) => selectTopPurchase(state)?.recipes.length);
 
   return (
     <View style={[styles.banner, style]}>
@@ -32,24 +43,14 @@ export function BuyNextBanner({ style }) {
             <Icon name="cart" size={28} color="onTertiaryContainer" />
           </View>
         )}
-        <View style={styles.texts}>
-          <AppText
-            variant="labelMedium"
-            color="onTertiaryContainer"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+        <View style={[styles.texts, { minHeight: TEXTS_HEIGHT * fontScale * lineCount }]}>
+          <AppText variant="labelMedium" color="onTertiaryContainer" numberOfLines={lineCount}>
             {t('buyNext.title')}
           </AppText>
-          <AppText variant="labelLarge" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText variant="labelLarge" numberOfLines={lineCount}>
             {ingredient?.name[language] ?? t('buyNext.prompt')}
           </AppText>
-          <AppText
-            variant="bodySmall"
-            color="onSurfaceVariant"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+          <AppText variant="bodySmall" color="onSurfaceVariant" numberOfLines={lineCount}>
             {ingredient ? t('buyNext.unlocks', { count }) : t('buyNext.promptHint')}
           </AppText>
         </View>
@@ -75,5 +76,5 @@ const useStyles = createThemedStyles((colors) => ({
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, justifyContent: 'center' },
 }));

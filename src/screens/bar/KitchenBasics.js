@@ -1,52 +1,110 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useCallback, useState } from 'react';
+import { FlatList, View } from 'react-native';
 
-import { ChipGroup } from '../../components/ChipGroup.js';
+import { AppText } from '../../components/AppText.js';
+import { splitIntoRows } from '../../components/Grid.js';
+import { IngredientThumbnail } from '../../components/Pictures.js';
+import { CheckMark } from '../../components/Row.js';
+import { Section } from '../../components/Section.js';
+import { Touchable } from '../../components/Touchable.js';
+import { GUTTER } from '../../constants/layout.js';
 import { useActions, useApp, useUserState } from '../../hooks/useApp.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { selectBarIds, selectBasicIds, selectBook } from '../../store/selectors.js';
+import { createThemedStyles } from '../../hooks/useTheme.js';
+import { selectBarIds, selectBasicIds, selectIngredient } from '../../store/selectors.js';
 
 // With this many ingredients, the bar no longer needs the offer.
 const STOCKED_BAR_SIZE = 8;
+const TILES_PER_COLUMN = 2;
+const MIN_COLUMN_WIDTH = 130;
 
 /** The offer starts with an empty bar. It ends only out of view, so that nothing moves under a tick. */
-function useIsOffered(barSize) {
+function useIsOffered() {
   const app = useApp();
-  const [isOffered, setIsOffered] = useState(barSize === 0);
-  if (barSize === 0 && !isOffered) setIsOffered(true);
+  const isBarEmpty = useUserState((state) => selectBarIds(state).size === 0);
+  const [isOffered, setIsOffered] = useState(isBarEmpty);
 
   useFocusEffect(
     useCallback(() => {
-      return function endOfferOnBlur() {
-        if (selectBarIds(app.getState()).size >= STOCKED_BAR_SIZE) setIsOffered(false);
+      const getBarSize = () => selectBarIds(app.getState()).size;
+      if (getBarSize() === 0) setIsOffered(true);
+      return () => {
+        if (getBarSize() >= STOCKED_BAR_SIZE) setIsOffered(false);
       };
     }, [app]),
   );
   return isOffered;
 }
 
-export function KitchenBasics() {
-  const { t, language } = useLocale();
+const BasicTile = memo(function BasicTile({ id }) {
+  const styles = useStyles();
+  const { language } = useLocale();
   const { setInBar } = useActions();
-  const { ingredientsById } = useUserState(selectBook);
-  const barIds = useUserState(selectBarIds);
-  const basicIds = useUserState(selectBasicIds);
-  const handleToggle = useCallback((id, isInBar) => setInBar([id], isInBar), [setInBar]);
-  if (!useIsOffered(barIds.size)) return null;
-
+  const ingredient = useUserState((state) => selectIngredient(state, id));
+  const isInBar = useUserState((state) => selectBarIds(state).has(id));
   return (
-    <View style={styles.basics}>
-      <ChipGroup
-        title={t('bar.basics')}
-        hint={t('bar.basicsHint')}
-        values={basicIds}
-        selectedValues={[...barIds]}
-        getLabel={(id) => ingredientsById.get(id).name[language]}
-        onToggle={handleToggle}
-      />
+    <Touchable
+      role="checkbox"
+      aria-checked={isInBar}
+      style={[styles.tile, isInBar && styles.ownedTile]}
+      onPress={() => setInBar([id], !isInBar)}
+    >
+      <IngredientThumbnail ingredient={ingredient} size={38} />
+      <AppText variant="labelLarge" style={styles.name}>
+        {ingredient.name[language]}
+      </AppText>
+      <CheckMark isChecked={isInBar} />
+    </Touchable>
+  );
+});
+
+export function KitchenBasics() {
+  const styles = useStyles();
+  const { t } = useLocale();
+  const { width } = useLayout();
+  const basicIds = useUserState(selectBasicIds);
+  if (!useIsOffered()) return null;
+
+  const renderColumn = ({ item: ids }) => (
+    <View style={styles.column}>
+      {ids.map((id) => (
+        <BasicTile key={id} id={id} />
+      ))}
     </View>
+  );
+  return (
+    <Section title={t('bar.basics')} caption={t('bar.basicsHint')} style={styles.section}>
+      <FlatList
+        horizontal
+        role="group"
+        aria-label={t('bar.basics')}
+        data={splitIntoRows(basicIds, TILES_PER_COLUMN)}
+        renderItem={renderColumn}
+        initialNumToRender={Math.ceil(width / MIN_COLUMN_WIDTH)}
+        showsHorizontalScrollIndicator={false}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      />
+    </Section>
   );
 }
 
-const styles = StyleSheet.create({ basics: { paddingVertical: 6 } });
+const useStyles = createThemedStyles((colors) => ({
+  section: { paddingVertical: 6 },
+  list: { marginHorizontal: -GUTTER },
+  content: { gap: 8, paddingHorizontal: GUTTER },
+  column: { gap: 8 },
+  tile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    padding: 5,
+    paddingRight: 8,
+    borderRadius: 12,
+    backgroundColor: colors.surface,
+  },
+  ownedTile: { backgroundColor: colors.secondaryContainer },
+  name: { flexGrow: 1, fontWeight: '500' },
+}));

@@ -60,7 +60,16 @@ export function ShoppingScreen({ navigation }) {
 
   return (
     <Screen>
-      <ScreenHeader title={t('shopping.title')} />
+      <ScreenHeader title={t('shopping.title')}>
+        {hasItems && (
+          <IconButton
+            icon="share"
+            color="primary"
+            label={t('shopping.share')}
+            onPress={() => shareText(formatShoppingText(ingredients, locale))}
+          />
+        )}
+      </ScreenHeader>
       <IngredientList
         ingredients={ingredients}
         renderIngredient={renderRow}
@@ -89,15 +98,6 @@ export function ShoppingScreen({ navigation }) {
           style={styles.button}
           onPress={() => setIsPicking(true)}
         />
-        {hasItems && (
-          <Button
-            isLarge
-            icon="share"
-            label={t('shopping.share')}
-            style={styles.button}
-            onPress={() => shareText(formatShoppingText(ingredients, locale))}
-          />
-        )}
       </ScreenFooter>
       {isPicking && (
         <IngredientPicker

@@ -26,6 +26,8 @@ import { StepTimers } from './StepTimers.js';
 // The window area that one character of the largest type needs; a longer step drops a size.
 const AREA_PER_DISPLAY_CHARACTER = 4200;
 
+const MIN_AWAKE_HINT_WIDTH = 350;
+
 function CookMode({ recipe, servings }) {
   const { t, language } = useLocale();
   const navigation = useNavigation();
@@ -57,21 +59,26 @@ function CookMode({ recipe, servings }) {
   return (
     <Screen>
       <ScreenHeader isModal title={recipe.name[language]}>
-        <View style={styles.awakeHint}>
-          <Icon name="sun" size={16} color="onSurfaceVariant" />
-          <AppText variant="bodySmall" color="onSurfaceVariant">
-            {t('cook.screenStaysOn')}
-          </AppText>
-        </View>
+        {textWidth >= MIN_AWAKE_HINT_WIDTH && (
+          <View style={styles.awakeHint}>
+            <Icon name="sun" size={16} color="onSurfaceVariant" />
+            <AppText variant="bodySmall" color="onSurfaceVariant">
+              {t('cook.screenStaysOn')}
+            </AppText>
+          </View>
+        )}
       </ScreenHeader>
       <ScrollColumn ref={scrollRef} contentStyle={isWide && styles.wideContent}>
         <StepProgress recipe={recipe} stepIndex={stepIndex} servings={servings} />
         <View style={[styles.step, isWide && styles.wideStep]}>
-          <AppText aria-live="polite" variant={fitsDisplayType ? 'displaySmall' : 'headlineSmall'}>
+          <AppText
+            accessibilityLiveRegion="polite"
+            variant={fitsDisplayType ? 'displaySmall' : 'headlineSmall'}
+          >
             {stepText}
           </AppText>
           <StepTimers recipe={recipe} stepIndex={stepIndex} />
-          <StepIngredients step={step} lines={lines} />
+          <StepIngredients step={step} lines={lines} servings={servings} />
         </View>
       </ScrollColumn>
       <ScreenFooter>
@@ -119,7 +126,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
-    maxWidth: '38%',
+
     paddingLeft: 8,
     paddingRight: 12,
   },

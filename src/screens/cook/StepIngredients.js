@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppDialog, DialogBody } from '../../components/AppDialog.js';
-import { Heading } from '../../components/AppText.js';
+import { AppText, Heading } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { LineList } from '../../components/LineList.js';
 import { listStepLines } from '../../domain/steps.js';
 import { useLocale } from '../../hooks/useLocale.js';
 
-export function StepIngredients({ step, lines }) {
+export function StepIngredients({ step, lines, servings }) {
   const { t } = useLocale();
   const [isShowingAll, setIsShowingAll] = useState(false);
   const stepLines = listStepLines(step, lines);
@@ -20,6 +20,11 @@ export function StepIngredients({ step, lines }) {
             {t(step.isEdited ? 'cook.remember' : 'cook.inThisStep')}
           </Heading>
           <LineList lines={stepLines} isLarge />
+          {servings > 1 && (
+            <AppText variant="bodySmall" color="onSurfaceVariant">
+              {t('cook.totalAmounts', { count: servings })}
+            </AppText>
+          )}
         </>
       )}
       <Button

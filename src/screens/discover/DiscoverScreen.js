@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { useMemo, useRef } from 'react';
 
 import { RecipeGrid } from '../../components/RecipeGrid.js';
@@ -11,6 +12,7 @@ import { SearchBar } from './SearchBar.js';
 
 export function DiscoverScreen() {
   const listRef = useRef(null);
+  useScrollToTop(listRef);
   const filters = useViewState((view) => view.filters);
   const query = useViewState((view) => view.query);
   const { recipes, avoidedCount, searchableRecipes } = useDiscoverRecipes(filters);

@@ -18,10 +18,17 @@ import {
   UNMEASURED_UNIT,
 } from '../../domain/draftLine.js';
 import { formatAmount } from '../../domain/formatAmount.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useFormat } from '../../hooks/useLocale.js';
+
+// Widths at normal text size. With less room than this for the name, the amount wraps below it.
+const MIN_NAME_WIDTH = 170;
+const NUMBER_WIDTH = 54;
+const UNIT_WIDTH = 62;
 
 function AmountInput({ line, ingredient, isInvalid, onChange }) {
   const { t, language, unit: displayUnit } = useFormat();
+  const { fontScale } = useLayout();
   const [isChoosingUnit, setIsChoosingUnit] = useState(false);
   const name = ingredient.name[language];
   const isUnmeasured = line.unit === UNMEASURED_UNIT;
@@ -30,7 +37,7 @@ function AmountInput({ line, ingredient, isInvalid, onChange }) {
   const unitButton = (
     <Touchable
       aria-label={`${unitText}, ${t('editor.unitOf', { name })}`}
-      style={[styles.unitButton, isUnmeasured ? styles.amount : styles.unitSuffix]}
+      style={[styles.unitButton, isUnmeasured ? styles.amount : { width: UNIT_WIDTH * fontScale }]}
       onPress={() => setIsChoosingUnit(true)}
     >
       <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.unitText}>
@@ -52,7 +59,10 @@ function AmountInput({ line, ingredient, isInvalid, onChange }) {
           selectTextOnFocus
           trailing={unitButton}
           frameStyle={styles.amount}
-          style={styles.input}
+          style={[
+            styles.input,
+            { flexBasis: NUMBER_WIDTH * fontScale, width: NUMBER_WIDTH * fontScale },
+          ]}
           onChangeText={(text) => onChange(setDraftLineText(line, text))}
         />
       )}
@@ -81,6 +91,7 @@ export const LineField = memo(function LineField({
 }) {
   const format = useFormat();
   const { t, language, unit } = format;
+  const { fontScale } = useLayout();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const name = ingredient.name[language];
@@ -113,7 +124,7 @@ export const LineField = memo(function LineField({
           title={name}
           subtitle={subtitleParts.filter(Boolean).join(' · ') || null}
           trailing={<Icon name="more" size={16} color="onSurfaceVariant" />}
-          style={styles.ingredient}
+          style={[styles.ingredient, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
           onPress={() => setIsMenuOpen(true)}
         />
         <View style={styles.controls}>
@@ -150,25 +161,24 @@ const styles = StyleSheet.create({
     marginRight: -10,
   },
   ingredient: {
-    flexGrow: 1,
+    flexGrow: 100,
     flexShrink: 1,
-    flexBasis: 170,
     gap: 8,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 0,
     paddingVertical: 0,
     marginRight: 4,
   },
-  controls: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
-  amount: { minWidth: 116 },
-  input: { flexBasis: 54, width: 54, paddingHorizontal: 0, paddingLeft: 10, fontWeight: '600' },
+  controls: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  amount: { flexGrow: 1, minWidth: NUMBER_WIDTH + UNIT_WIDTH },
+  input: { paddingHorizontal: 0, paddingLeft: 10, fontWeight: '600' },
   unitButton: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
     minHeight: TOUCH_TARGET,
-    paddingRight: 4,
+    paddingRight: 2,
   },
-  unitSuffix: { minWidth: TOUCH_TARGET },
+
   unitText: { textAlign: 'right' },
 });

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { memo, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -44,6 +44,7 @@ const renderRow = (ingredient) => <LibraryRow ingredient={ingredient} />;
 export function IngredientsScreen() {
   const { t, language } = useLocale();
   const listRef = useRef(null);
+  useScrollToTop(listRef);
   const [query, setQuery] = useState('');
   const [newName, setNewName] = useState(null);
   const allIngredients = useUserState(selectChecklistIngredients);

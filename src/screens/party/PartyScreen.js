@@ -25,6 +25,11 @@ export function PartyScreen() {
   // A changed glass count paints first; the long lists of amounts follow.
   const deferredPlan = useDeferredValue(plan);
   const hasDrinks = plan.batches.length > 0;
+  const addDrinkProps = {
+    icon: 'add',
+    label: t('party.addDrink'),
+    onPress: () => setIsPicking(true),
+  };
 
   return (
     <Screen>
@@ -41,6 +46,7 @@ export function PartyScreen() {
               {plan.batches.map(({ recipe, glasses }) => (
                 <PartyDrink key={recipe.id} recipe={recipe} glasses={glasses} />
               ))}
+              <Button mode="tonal" {...addDrinkProps} />
             </Section>
             <PartyAmounts plan={deferredPlan} />
           </>
@@ -49,22 +55,16 @@ export function PartyScreen() {
         )}
       </ScrollColumn>
       <ScreenFooter>
-        <Button
-          isLarge
-          mode={hasDrinks ? 'outlined' : 'filled'}
-          icon="add"
-          label={t('party.addDrink')}
-          style={styles.button}
-          onPress={() => setIsPicking(true)}
-        />
-        {hasDrinks && (
+        {hasDrinks ? (
           <Button
             isLarge
             icon="share"
             label={t('party.shareMenu')}
-            style={styles.button}
+            style={styles.mainButton}
             onPress={() => shareText(formatMenuText(plan.batches, locale))}
           />
+        ) : (
+          <Button isLarge style={styles.mainButton} {...addDrinkProps} />
         )}
       </ScreenFooter>
       {isPicking && <DrinkPicker batches={plan.batches} onDismiss={() => setIsPicking(false)} />}
@@ -74,5 +74,5 @@ export function PartyScreen() {
 
 const styles = StyleSheet.create({
   unitSwitch: { marginRight: 12 },
-  button: { flexGrow: 1 },
+  mainButton: { flexGrow: 1 },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AvoidNotice } from '../../components/AvoidNotice.js';
 import { Button } from '../../components/Button.js';
@@ -82,10 +82,12 @@ export function RecipeDetail({ recipe }) {
       <Screen>
         <RecipeHeader recipe={recipe} shownRecipe={shownRecipe} servings={servings} />
         <View style={styles.columns}>
-          <ScrollView style={styles.sideColumn} contentContainerStyle={styles.sideContent}>
-            {summary}
-            {nutrition}
-          </ScrollView>
+          <View style={styles.sideColumn}>
+            <ScrollColumn contentStyle={styles.sideContent}>
+              {summary}
+              {nutrition}
+            </ScrollColumn>
+          </View>
           <View style={styles.mainColumn}>
             <ScrollColumn>
               <AvoidNotice lines={lines} />
@@ -134,6 +136,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
   },
   sideColumn: { flex: 5 },
-  sideContent: { gap: 8, paddingHorizontal: 16, paddingTop: 4, paddingBottom: 24 },
+  sideContent: { gap: 8 },
   mainColumn: { flex: 7 },
 });

@@ -1,3 +1,4 @@
+import { calculateZoom } from './framing.js';
 import { listGarnishes } from './garnish/listGarnishes.js';
 import { createMound } from './garnish/mound.js';
 import { createRandom } from './graphics/index.js';
@@ -6,25 +7,27 @@ import { createVessel } from './vessel/geometry.js';
 import { pickPorcelainStyle } from './vessel/porcelainPatterns.js';
 import { getVesselShape } from './vessel/shapes.js';
 
-const FROZEN_HEADROOM = 10;
+// Slush and a head of foam are heaped to the brim.
+const BRIM_HEADROOM = 6;
 
 /** Derives from `recipe` everything that the drawing functions read. */
 export function createScene(recipe, backdrop, carbonatedIds) {
   const { look } = recipe;
   const vessel = createVessel(getVesselShape(recipe.glass));
+  const garnishes = listGarnishes(recipe, vessel);
+  const hasHead = look.foam === 'thick' && vessel.canHoldHead;
   const liquid = createLiquid(
     look,
     vessel,
-    look.ice === 'frozen' ? FROZEN_HEADROOM : vessel.headroom,
+    look.ice === 'frozen' || hasHead ? BRIM_HEADROOM : vessel.headroom,
   );
-  const garnishes = listGarnishes(recipe);
+  const drink = { recipe, vessel, liquid, garnishes, hasHead };
+  const mound = createMound(drink);
   return {
-    recipe,
+    ...drink,
     backdrop,
-    vessel,
-    liquid,
-    garnishes,
-    mound: createMound({ recipe, vessel, liquid, garnishes }),
+    mound,
+    zoom: calculateZoom({ ...drink, mound }),
     isCarbonated: recipe.ingredients.some((line) => carbonatedIds.has(line.ingredientId)),
     porcelainStyle: pickPorcelainStyle(createRandom(`${recipe.id}/porcelain`)),
   };

@@ -1,23 +1,30 @@
 import { drawBackdrop } from './backdrop/drawBackdrop.js';
 import { drawStillLife } from './backdrop/stillLife.js';
+import { applyZoom } from './framing.js';
 import { placeGarnishes } from './garnish/layouts.js';
-import { applyClip, applyOpacity, createRandom, serializeDocument } from './graphics/index.js';
+import {
+  applyClip,
+  applyOpacity,
+  createRandom,
+  fillPath,
+  serializeDocument,
+} from './graphics/index.js';
 import { drawIce } from './ice/index.js';
 import { drawLiquidBody, drawLiquidShading, drawLiquidSurface } from './liquid/body.js';
 import { drawRisingBubbles, drawSurfaceFizz } from './liquid/bubbles.js';
 import { drawCondensation } from './liquid/condensation.js';
-import { drawFoam } from './liquid/foam.js';
+import { drawFoam, drawFoamHead } from './liquid/foam.js';
 import { drawSteam } from './liquid/steam.js';
 import { drawVesselBack, drawVesselFront } from './vessel/index.js';
 
 function drawBelowSurface(scene, random, ice, getGarnishLayer) {
   const { liquid } = scene;
-  // Submerged fruit looks stuck on the glass unless some of the liquid shows through it.
-  const nearOpacity = 0.58 + liquid.visibility * 0.27;
   return applyClip(liquid.outline, [
     drawLiquidBody(scene, random),
     applyOpacity(liquid.visibility, [getGarnishLayer('submerged'), ice.submerged]),
-    applyOpacity(nearOpacity, getGarnishLayer('near')),
+    // Each cube has one tint, so layers are repainted over the ice to keep their blend smooth.
+    liquid.isLayered && fillPath(liquid.outline, liquid.paint, 0.3),
+    getGarnishLayer('near'),
     ice.near,
     drawLiquidShading(scene),
     scene.isCarbonated && drawRisingBubbles(scene, random),
@@ -30,8 +37,8 @@ function drawAboveSurface(scene, random, ice, getGarnishLayer) {
     applyClip(scene.vessel.contentRegion, [
       hasFoam ? drawFoam(scene, random) : drawLiquidSurface(scene),
       scene.isCarbonated && !hasFoam && drawSurfaceFizz(scene, random),
-      ['backRim', 'rear'].map(getGarnishLayer),
-      ice.exposed,
+      ['backRim', 'foliage', 'rear'].map(getGarnishLayer),
+      scene.hasHead ? drawFoamHead(scene, random) : ice.exposed,
       ['mound', 'dust'].map(getGarnishLayer),
     ]),
     ['rim', 'top'].map(getGarnishLayer),
@@ -47,8 +54,7 @@ export function drawDrink(scene) {
   const getGarnishLayer = placeGarnishes(scene, createChild('garnishes'));
   const isHot = recipe.temperature === 'hot';
 
-  return serializeDocument([
-    drawBackdrop(scene, createChild('backdrop')),
+  const subject = [
     stillLife.behind,
     drawVesselBack(scene, createChild('vessel back')),
     vessel.material === 'glass' &&
@@ -61,5 +67,9 @@ export function drawDrink(scene) {
     ['frontRim', 'front'].map(getGarnishLayer),
     stillLife.inFront,
     isHot && drawSteam(scene, createChild('steam')),
+  ];
+  return serializeDocument([
+    drawBackdrop(scene, createChild('backdrop')),
+    applyZoom(scene.zoom, subject),
   ]);
 }

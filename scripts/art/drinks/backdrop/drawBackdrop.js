@@ -16,7 +16,7 @@ import {
   tracePolygon,
 } from '../graphics/index.js';
 
-const TABLE_DEPTH = 215;
+const TABLE_DEPTH = 230;
 const SUNLIGHT = '#fff4dc';
 
 function drawSunbeams(backdrop, random) {

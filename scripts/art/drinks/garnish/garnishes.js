@@ -14,8 +14,9 @@ import {
 import { CITRUS, drawCitrusTwist, drawCitrusWedge, drawCitrusWheel } from '../produce/citrus.js';
 import {
   drawCrescentFan,
+  drawCucumberSlice,
+  drawKiwiSlice,
   drawPineappleWedge,
-  drawSeededSlice,
   drawWatermelonWedge,
   FRUITS,
 } from '../produce/cutFruit.js';
@@ -62,7 +63,7 @@ export const GARNISHES = {
     [`${id}/leaf`]: { kind: 'leaf', draw: (random) => drawLooseLeaf(random, species) },
   })),
   ...expandVarieties(WOODY_HERBS, (id, herb) => ({
-    [id]: { kind: 'sprig', draw: (random) => drawWoodySprig(random, herb) },
+    [id]: { kind: 'branch', draw: (random, length) => drawWoodySprig(random, herb, length) },
   })),
 
   apple: defineSlice(() => drawCrescentFan(FRUITS.apple)),
@@ -73,16 +74,8 @@ export const GARNISHES = {
   papaya: defineSlice(() => drawCrescentFan(FRUITS.papaya)),
   pineapple: defineSlice(drawPineappleWedge),
   watermelon: defineSlice(drawWatermelonWedge),
-  kiwi: defineSlice((random) =>
-    drawSeededSlice(random, FRUITS.kiwi, { seedColor: '#1e1a0e', seedCount: 24, seedLength: 9 }),
-  ),
-  'cucumber/slice': defineSlice((random) =>
-    drawSeededSlice(random, FRUITS.cucumber, {
-      seedColor: '#fbfde8',
-      seedCount: 11,
-      seedLength: 18,
-    }),
-  ),
+  kiwi: defineSlice(drawKiwiSlice),
+  'cucumber/slice': defineSlice(drawCucumberSlice),
 
   'cucumber/strip': defineStick(drawCucumberRibbon),
   'cinnamon-stick': defineStick(drawCinnamonStick),

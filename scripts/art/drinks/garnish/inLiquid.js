@@ -5,6 +5,9 @@ import {
   applyOpacity,
   applyTransform,
   clampValue,
+  drawGlow,
+  getDistance,
+  getPolarPoint,
   listDiscPoints,
   mapRange,
   strokePath,
@@ -15,6 +18,8 @@ import {
 } from '../graphics/index.js';
 
 const REFRACTION_SHIFT = [10, 0];
+const SUBMERGED_OPACITY = { clear: 0.62, cloudy: 0.24, opaque: 0 };
+const VEIL_OPACITY = { clear: 0.12, cloudy: 0.4, opaque: 0.95 };
 
 /** Stands a long garnish on the floor, leaning towards `side` (-1 is left, 1 is right). */
 function standInLiquid({ vessel, liquid, mound }, random, garnish, side, overhang) {
@@ -32,9 +37,10 @@ function standInLiquid({ vessel, liquid, mound }, random, garnish, side, overhan
   );
   const entry = [foot[0] + (run * (liquid.level - footHeight)) / rise, liquid.surfaceY];
   return {
-    submerged:
-      liquid.clarity !== 'opaque' &&
-      applyOpacity(0.5, applyTransform({ position: REFRACTION_SHIFT }, drawing)),
+    submerged: applyOpacity(
+      SUBMERGED_OPACITY[liquid.clarity],
+      applyTransform({ position: REFRACTION_SHIFT }, drawing),
+    ),
     rear: [
       strokePath(traceEllipse(entry, [30, 30 * vessel.tilt + 3]), WHITE, 1.8, 0.4),
       applyClip([traceCanvas(0, liquid.surfaceY), traceEllipse(entry, [22, 7])], drawing),
@@ -47,7 +53,10 @@ export function standStraw(scene, random, garnish) {
 }
 
 export function standStick(scene, random, garnish) {
-  return standInLiquid(scene, random, garnish, 1, 112);
+  const hasKind = (...kinds) => scene.garnishes.some(({ kind }) => kinds.includes(kind));
+  const isRightTaken = hasKind('slice', 'twist') && !scene.vessel.handle;
+  if (!isRightTaken) return standInLiquid(scene, random, garnish, 1, 125);
+  return standInLiquid(scene, random, garnish, hasKind('straw') ? -0.2 : -1, 135);
 }
 
 export function coilInLiquid({ vessel, liquid }, random, garnish) {
@@ -72,9 +81,7 @@ function findFreePosition({ vessel, liquid }, random, { radius, zone }, occupied
     );
     const halfSpan = Math.max(0, vessel.getInnerRadius(height) - radius);
     const position = vessel.getWallPoint(height, random.nextOffset(0.95), () => halfSpan);
-    const distances = occupiedPoints.map((point) =>
-      Math.hypot(point[0] - position[0], point[1] - position[1]),
-    );
+    const distances = occupiedPoints.map((point) => getDistance(point, position));
     return { position, clearance: Math.min(radius * 2.6, ...distances) };
   });
   return candidates.sort((first, second) => second.clearance - first.clearance)[0].position;
@@ -82,7 +89,7 @@ function findFreePosition({ vessel, liquid }, random, { radius, zone }, occupied
 
 /** Spreads all `inclusions` together, so that different ingredients avoid one another. */
 export function spreadInclusions(scene, random, inclusions) {
-  const { vessel, mound } = scene;
+  const { vessel, liquid, mound } = scene;
   const occupiedPoints = [];
   const drawItem = (inclusion) =>
     applyTransform({ rotation: random.nextOffset(inclusion.maxRotation) }, inclusion.draw(random));
@@ -93,22 +100,28 @@ export function spreadInclusions(scene, random, inclusions) {
       mapRange(inclusion.count, () => {
         const position = findFreePosition(scene, random, inclusion, occupiedPoints);
         occupiedPoints.push(position);
-        return applyTransform(
-          { position, scale: random.nextFloat(0.88, 1.05) },
-          drawItem(inclusion),
-        );
+        const veilCenter = addPoints(position, getPolarPoint(random.nextAngle(), inclusion.radius));
+        const veilRadius = inclusion.radius * 1.7;
+        return [
+          applyTransform({ position, scale: random.nextFloat(0.88, 1.05) }, drawItem(inclusion)),
+          // An item looks stuck on the glass unless one side of it recedes into the liquid.
+          drawGlow(
+            veilCenter,
+            [veilRadius, veilRadius],
+            liquid.getColorAt(vessel.baseY - veilCenter[1]),
+            VEIL_OPACITY[liquid.clarity],
+          ),
+        ];
       }),
     );
 
   const afloat = inclusions
     .filter(({ zone }) => zone[1] > 0.9 || vessel.material !== 'glass')
-    .flatMap((inclusion) => mapRange(Math.min(inclusion.count * 0.6, 14), () => inclusion));
+    .flatMap((inclusion) =>
+      mapRange(Math.min(inclusion.count * 0.6, 14), () => drawItem(inclusion)),
+    );
   const top = listDiscPoints(random, afloat.length, 0.74).map((point, index) =>
-    // The stride of 7 interleaves the ingredients across the surface.
-    applyTransform(
-      { position: mound.getPoint(point), scale: [0.85, 0.62] },
-      drawItem(afloat[(index * 7) % afloat.length]),
-    ),
+    applyTransform({ position: mound.getPoint(point), scale: [0.85, 0.62] }, afloat[index]),
   );
-  return { near, top };
+  return { near: applyOpacity(0.88, near), top };
 }

@@ -2,7 +2,7 @@
  * Maps a line named in `look.floating` to { count, radius, zone, draw(random) }. `zone` is the
  * range of the liquid that the items occupy, from 0 at the floor to 1 at the surface.
  */
-import { applyTransform } from '../graphics/index.js';
+import { applyTransform, ORIGIN, strokePath, traceEllipse } from '../graphics/index.js';
 import { BERRY_COLORS, drawGlossyFruit, drawStrawberrySlice } from '../produce/berries.js';
 import { CITRUS, drawPeelSpiral } from '../produce/citrus.js';
 import { drawCrescent, drawDie, FRUITS } from '../produce/cutFruit.js';
@@ -12,7 +12,7 @@ import { WOODY_HERBS } from '../produce/woodyHerbs.js';
 import { expandVarieties, findByLine, GARNISHES } from './garnishes.js';
 
 const SUSPENDED = [0.08, 0.86];
-const SUNK = [0.02, 0.3];
+const SUNK = [0.02, 0.36];
 const BUOYANT = [0.45, 0.95];
 
 function defineInclusion(draw, { count, radius, scale = 1, zone = SUSPENDED, maxRotation = 180 }) {
@@ -35,12 +35,18 @@ const defineDice = (fruit) =>
     maxRotation: 30,
   });
 const defineSunkFruit = (count, radii, colors) =>
-  defineInclusion(() => drawGlossyFruit(radii, colors), {
-    count,
-    radius: radii[0],
-    zone: SUNK,
-    maxRotation: 30,
-  });
+  defineInclusion(
+    () => [
+      drawGlossyFruit(radii, colors),
+      strokePath(traceEllipse(ORIGIN, radii), colors[2], 2.5, 0.7),
+    ],
+    {
+      count,
+      radius: radii[0],
+      zone: SUNK,
+      maxRotation: 30,
+    },
+  );
 
 const INCLUSIONS = {
   ...expandVarieties(CITRUS, (id) => ({
@@ -72,13 +78,13 @@ const INCLUSIONS = {
     scale: [0.9, 0.6],
     zone: [0.02, 0.5],
   }),
-  'cucumber/slice': reuseGarnish('cucumber/slice', { count: 3, radius: 58, scale: 0.78 }),
-  'cucumber/g': defineInclusion(
+  cucumber: reuseGarnish('cucumber/slice', { count: 3, radius: 58, scale: 0.78 }),
+  'cucumber/grated': defineInclusion(
     (random) => drawCrumb(random, 26, ['#e4f4b8', '#94c858', '#357a2c'], 0.2),
     { count: 46, radius: 20, zone: [0.2, 0.95] },
   ),
   kiwi: reuseGarnish('kiwi', { count: 3, radius: 54, scale: 0.72 }),
-  strawberry: defineInclusion(drawStrawberrySlice, { count: 6, radius: 44, scale: 0.92 }),
+  strawberry: defineInclusion(drawStrawberrySlice, { count: 5, radius: 48 }),
   raspberry: reuseGarnish('raspberry', { count: 5, radius: 36, zone: BUOYANT }),
   blackberry: reuseGarnish('blackberry', { count: 5, radius: 36, zone: BUOYANT }),
   blueberry: reuseGarnish('blueberry', { count: 7, radius: 28, zone: BUOYANT }),
@@ -89,7 +95,7 @@ const INCLUSIONS = {
 
   'sour-cherry': defineSunkFruit(7, [31, 29], BERRY_COLORS['sour-cherry']),
   'cornelian-cherry': defineSunkFruit(10, [28, 19], ['#f0404a', '#b00e24', '#560414']),
-  'tapioca-pearls': defineSunkFruit(44, [17, 17], ['#6c4026', '#2e160c', '#140804']),
+  'tapioca-pearls': defineSunkFruit(22, [21, 21], ['#6c4026', '#2e160c', '#140804']),
   'dried-apricot': reuseGarnish('dried-apricot', {
     count: 5,
     radius: 42,
@@ -121,7 +127,13 @@ const INCLUSIONS = {
   'lemon-sorbet': GARNISHES['lemon-sorbet'],
 };
 
-export function findInclusion(line) {
+export function findInclusion(line, recipe, vessel) {
+  // An opaque vessel shows only the part of a sprig that stands above the drink.
+  if (vessel.material !== 'glass' && line.unitLabel === 'sprig') return findByLine(GARNISHES, line);
+  if (line.ingredientId === 'cucumber' && recipe.equipment.includes('grater')) {
+    return INCLUSIONS['cucumber/grated'];
+  }
+
   const citrus = CITRUS[line.ingredientId];
   const isWholePeel = citrus && line.unitLabel === 'piece' && line.yieldRatio === 0;
   if (!isWholePeel) return findByLine(INCLUSIONS, line);

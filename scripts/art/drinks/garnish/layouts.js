@@ -2,11 +2,11 @@
  * A layout maps each garnish kind to a placement: (scene, random, garnish, slotIndex) => layers.
  * From back to front the layers are:
  *
- * submerged, near     inside the liquid, behind and in front of the ice
- * backRim, rear       above the liquid, behind the exposed ice
- * mound, dust         cream or a scoop, and powder on it
- * rim, top            behind the front wall of the vessel
- * frontRim, front     in front of the vessel
+ * submerged, near           inside the liquid, behind and in front of the ice
+ * backRim, foliage, rear    above the liquid, behind the exposed ice
+ * mound, dust               cream or a scoop, and powder on it
+ * rim, top                  behind the front wall of the vessel
+ * frontRim, front           in front of the vessel
  */
 import { coilInLiquid, spreadInclusions, standStick, standStraw } from './inLiquid.js';
 import {
@@ -36,11 +36,17 @@ function restOrSkewerPieces(scene, ...placementArguments) {
   return (scene.mound.height > 0 ? restPieces : skewerPieces)(scene, ...placementArguments);
 }
 
+// Slices on both sides of the rim look like ears, so any after the first go inside the glass.
+function slotOrTuckSlice(scene, random, garnish, slotIndex) {
+  return (slotIndex === 0 ? slotOnRim : tuckSlice)(scene, random, garnish, slotIndex);
+}
+
 const TALL_LAYOUT = {
-  slice: slotOnRim,
+  slice: slotOrTuckSlice,
   twist: hangOnRim,
   crust: crustRim,
   sprig: plantSprig,
+  branch: standStick,
   leaf: arrangeLeaves,
   piece: restOrSkewerPieces,
   flat: floatFlatItems,
@@ -56,11 +62,12 @@ const TALL_LAYOUT = {
 const LAYOUTS = {
   tall: TALL_LAYOUT,
   bowl: { ...TALL_LAYOUT, slice: tuckSlice },
-  shallow: { ...TALL_LAYOUT, sprig: laySprig },
+  shallow: { ...TALL_LAYOUT, sprig: laySprig, branch: laySprig },
   saucer: {
     ...TALL_LAYOUT,
     slice: floatSlice,
     sprig: laySprig,
+    branch: laySprig,
     stick: layStickOnSaucer,
     piece: layPiecesOnSaucer,
   },

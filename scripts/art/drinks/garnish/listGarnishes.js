@@ -15,7 +15,7 @@ const CRUSTS = {
 };
 
 /** Lists all that is on or in the drink. Throws if a line that must be shown has no drawing. */
-export function listGarnishes(recipe) {
+export function listGarnishes(recipe, vessel) {
   const { look, ingredients: lines } = recipe;
 
   function createGarnish(line, definition, role) {
@@ -33,7 +33,8 @@ export function listGarnishes(recipe) {
       return { kind: 'crust', ...createGarnish(line, CRUSTS[ingredientId], 'rim') };
     }
     const isFloating = look.floating?.includes(ingredientId);
-    const floating = isFloating && createGarnish(line, findInclusion(line), 'floating ingredient');
+    const floating =
+      isFloating && createGarnish(line, findInclusion(line, recipe, vessel), 'floating ingredient');
     const isTopping = optional || ingredientId === 'whipped-cream';
     const topping = isTopping && createGarnish(line, findByLine(GARNISHES, line), 'garnish');
     return floating && floating.kind === topping.kind

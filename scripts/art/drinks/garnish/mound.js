@@ -1,13 +1,18 @@
 import { addPoints, clampValue } from '../graphics/index.js';
+import { HEAD_HEIGHT } from '../liquid/foam.js';
 
-function measureMound({ recipe, vessel, liquid, garnishes }) {
+function measureMound({ recipe, vessel, liquid, garnishes, hasHead }) {
   const hasKind = (kind) => garnishes.some((garnish) => garnish.kind === kind);
   const headroom = vessel.rimHeight - liquid.level;
   if (hasKind('cream')) return { height: 165, radius: Math.min(liquid.radius, 165), exponent: 1.2 };
   if (hasKind('scoop'))
     return { height: 138, radius: Math.min(liquid.radius * 0.82, 128), exponent: 3 };
-  const heights = { none: 0, few: 40, cubes: 54, large: 66, crushed: headroom + 48, frozen: 92 };
-  return { height: heights[recipe.look.ice], radius: liquid.radius, exponent: 1.8 };
+  const heights = { none: 0, few: 26, cubes: 54, large: 66, crushed: headroom + 48, frozen: 84 };
+  return {
+    height: hasHead ? HEAD_HEIGHT : heights[recipe.look.ice],
+    radius: Math.min(liquid.radius, vessel.rimRadius - 10),
+    exponent: 2.2,
+  };
 }
 
 /** Describes whatever rises from the liquid (ice, slush, cream), on which toppings rest. */

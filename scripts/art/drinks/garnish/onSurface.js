@@ -16,14 +16,15 @@ import { drawScoop, drawWhippedCream } from '../produce/cream.js';
 
 // The app crops the top of a picture in its landscape frame.
 const TOP_MARGIN = 48;
-const SPRIG_HEIGHT = 215;
+const SLICE_HALF_WIDTH = 90;
+export const SPRIG_HEIGHT = 215;
 
 function getShadowColor({ liquid }) {
   return darkenColor(liquid.top, 0.55);
 }
 
 export function plantSprig({ vessel, liquid, mound, garnishes }, random, garnish) {
-  const scale = vessel.garnishScale * 0.95;
+  const scale = Math.min(vessel.garnishScale, 1.05);
   const sharesRim = garnishes.some(({ kind }) => kind === 'slice' || kind === 'twist');
   // A sprig with no ice to hold it up sits lower and leans on the rim.
   const isSupported = mound.height > 0;
@@ -34,7 +35,7 @@ export function plantSprig({ vessel, liquid, mound, garnishes }, random, garnish
   ];
   const rotation = (sharesRim ? -1 : 1) * (isSupported ? random.nextFloat(5, 14) : 22);
   const drawing = applyTransform({ position, rotation, scale }, garnish.draw(random));
-  return { rear: applyClip(traceCanvas(0, liquid.surfaceY + 8), drawing) };
+  return { foliage: applyClip(traceCanvas(0, liquid.surfaceY + 8), drawing) };
 }
 
 export function laySprig(scene, random, garnish) {
@@ -54,7 +55,7 @@ export function arrangeLeaves(scene, random, garnish) {
     applyTransform({ rotation }, applyTransform({ position: [0, -52] }, garnish.draw(random))),
   );
   const position = scene.mound.getPoint([garnish.count === 1 ? -0.25 : 0, 0.3]);
-  const scale = [1.15, 0.9].map((factor) => factor * scene.vessel.garnishScale);
+  const scale = [1.35, 1.1].map((factor) => factor * scene.vessel.garnishScale);
   return {
     top: applyDropShadow(getShadowColor(scene), applyTransform({ position, scale }, leaves)),
   };
@@ -63,8 +64,8 @@ export function arrangeLeaves(scene, random, garnish) {
 export function tuckSlice({ vessel, liquid, mound }, random, garnish, slotIndex) {
   const side = slotIndex % 2 ? -1 : 1;
   const position = [
-    vessel.centerX + side * vessel.rimRadius * 0.36,
-    liquid.surfaceY - 30 - mound.height * 0.85,
+    vessel.centerX + side * (vessel.rimRadius - SLICE_HALF_WIDTH),
+    Math.min(liquid.surfaceY - 30 - mound.height, vessel.rimY - 14),
   ];
   const drawing = applyTransform(
     { position, rotation: side * 18, scale: [0.9, 1] },
@@ -113,15 +114,17 @@ export function restPieces(scene, random, garnish, slotIndex) {
 }
 
 export function scatterSprinkles(scene, random, garnish) {
-  const items = listDiscPoints(random, garnish.count, 0.62).map((point) => {
-    const position = scene.mound.getPoint(
-      addPoints(point, getPolarPoint(random.nextAngle(), 0.06)),
-    );
-    return applyTransform(
-      { position, scale: [1, 0.76] },
-      applyTransform({ rotation: random.nextOffset(180) }, garnish.draw(random)),
-    );
-  });
+  const items = listDiscPoints(random, garnish.count, Math.min(0.64, 115 / scene.mound.radius)).map(
+    (point) => {
+      const position = scene.mound.getPoint(
+        addPoints(point, getPolarPoint(random.nextAngle(), 0.06)),
+      );
+      return applyTransform(
+        { position, scale: [1.12, 0.88] },
+        applyTransform({ rotation: random.nextOffset(180) }, garnish.draw(random)),
+      );
+    },
+  );
   return { top: applyDropShadow(getShadowColor(scene), items, 0.4) };
 }
 

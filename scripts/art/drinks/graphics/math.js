@@ -20,6 +20,10 @@ export function addPoints(first, second) {
   return [first[0] + second[0], first[1] + second[1]];
 }
 
+export function getDistance(first, second) {
+  return Math.hypot(second[0] - first[0], second[1] - first[1]);
+}
+
 export function getPolarPoint(angle, radius, verticalScale = 1) {
   return [Math.cos(angle) * radius, Math.sin(angle) * radius * verticalScale];
 }

@@ -1,4 +1,13 @@
-import { addPoints, applyOpacity, applyTransform, mapRange } from '../graphics/index.js';
+import {
+  addPoints,
+  applyOpacity,
+  applyTransform,
+  drawGlow,
+  fillEllipse,
+  listDiscPoints,
+  mapRange,
+  WHITE,
+} from '../graphics/index.js';
 import { createCubeCorners, drawCube } from './cube.js';
 import { getExposedTint, getSubmergedTint } from './tints.js';
 
@@ -38,7 +47,7 @@ function drawHeap(scene, random) {
   return mapRange(4, (descent) => {
     const rise = 1 - descent;
     const halfSpan = (liquid.radius - 22) * Math.sqrt(1 - rise * 0.82);
-    const tint = getExposedTint(scene, 0.04 + descent ** 2 * 0.5);
+    const tint = getExposedTint(scene, 0.03 + descent ** 3 * 0.8);
     return mapRange(halfSpan / 13, (across) => {
       const anchor = vessel.getWallPoint(
         liquid.level + rise * (mound.height - 8),
@@ -55,10 +64,20 @@ function drawHeap(scene, random) {
   });
 }
 
+function drawSparkles({ mound }, random) {
+  return [
+    drawGlow(mound.getPoint([-0.3, 0.7]), [mound.radius * 0.7, mound.height * 0.6], WHITE, 0.34),
+    listDiscPoints(random, 22, 0.9).map((point) => {
+      const center = addPoints(mound.getPoint(point), [0, 22]);
+      return [drawGlow(center, [11, 9], WHITE, 0.7), fillEllipse(center, [3.2, 1.8], WHITE)];
+    }),
+  ];
+}
+
 export function drawCrushedIce(scene, random) {
   return {
     submerged: drawSubmergedChunks(scene, random, 1),
     near: applyOpacity(0.45 * scene.liquid.visibility, drawSubmergedChunks(scene, random, 0.5)),
-    exposed: drawHeap(scene, random),
+    exposed: [drawHeap(scene, random), drawSparkles(scene, random)],
   };
 }

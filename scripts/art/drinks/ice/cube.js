@@ -4,6 +4,7 @@ import {
   drawGlow,
   fillCircle,
   fillPath,
+  getDistance,
   getPolarPoint,
   interpolatePoint,
   mapAngles,
@@ -63,7 +64,7 @@ function drawFace(random, corners, paint, { light, dark }) {
   const inset = corners.map((corner) => interpolatePoint(corner, center, 0.09));
   const edges = inset.map((start, index) => {
     const end = inset[(index + 1) % inset.length];
-    const length = Math.hypot(end[0] - start[0], end[1] - start[1]);
+    const length = getDistance(start, end);
     const [refractionStart, refractionEnd] = [start, end].map((point) =>
       interpolatePoint(point, center, 0.17),
     );
@@ -108,9 +109,10 @@ export function drawCube(random, corners, tint, bodyOpacity) {
     75: setAlpha(dark, 0.55),
     100: setAlpha(light, 0.9),
   });
+  const edgeLength = getDistance(corners[0], corners[4]);
   const facePaints = createFacePaints(tint);
   return [
-    strokePath(outline, dark, 6, 0.16),
+    strokePath(outline, dark, Math.max(5, edgeLength / 15), 0.2),
     fillPath(outline, body, bodyOpacity),
     [2, 5, 7].map((index) =>
       fillPath(
@@ -127,7 +129,7 @@ export function drawCube(random, corners, tint, bodyOpacity) {
         tint,
       ),
     ),
-    strokePath(outline, contour, 2),
+    strokePath(outline, contour, Math.max(2, edgeLength / 55)),
   ];
 }
 

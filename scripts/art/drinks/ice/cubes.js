@@ -29,27 +29,30 @@ function listRowOffsets(halfSpan, rowIndex) {
 
 function listCubes({ recipe, vessel, liquid }, random) {
   if (recipe.look.ice === 'large') {
-    const size = liquid.radius * 1.14;
+    const size = liquid.radius * 1.1;
     const corners = createCubeCorners(random, {
       size,
-      maxRoll: 0.08,
+      maxRoll: 0.14,
       irregularity: 0.02,
-      maxPitch: 0.28,
+      maxPitch: 0.3,
     });
-    return [{ size, corners, height: liquid.level - size * 0.2, shift: 0, isExposed: true }];
+    return [{ size, corners, height: liquid.level - size * 0.22, shift: 0, isExposed: true }];
   }
   const isFull = recipe.look.ice === 'cubes';
-  const rowCount = isFull ? Math.max(1, Math.floor((liquid.depth + 40) / ROW_SPACING)) : 1;
+  const iceDepth = isFull ? liquid.depth + 40 : liquid.depth / 2;
+  const rowCount = Math.max(1, Math.floor(iceDepth / ROW_SPACING));
   const rows = mapRange(rowCount, (_, rowIndex) => {
     const rowHeight = liquid.level - 14 - rowIndex * ROW_SPACING;
     const halfSpan = vessel.getInnerRadius(rowHeight - 25) - CUBE_SIZE * 0.66;
     const isExposed = rowIndex === 0;
     const pose = isExposed ? { maxRoll: 0.26, maxPitch: 0.42 } : { maxRoll: 0.65 };
-    return listRowOffsets(halfSpan, rowIndex).map((offset) => {
+    const offsets =
+      isFull || isExposed ? listRowOffsets(halfSpan, rowIndex) : [random.nextOffset(0.4)];
+    return offsets.map((offset) => {
       const size = CUBE_SIZE * random.nextFloat(0.9, 1.05);
       const height =
         rowHeight +
-        (isExposed ? random.nextFloat(10, 28) + (isFull ? 14 : 0) : random.nextOffset(24));
+        (isExposed ? random.nextFloat(-8, 10) + (isFull ? 32 : 0) : random.nextOffset(24));
       return {
         size,
         corners: createCubeCorners(random, { size, ...pose }),

@@ -25,7 +25,7 @@ function drawPeak({ vessel, liquid, mound }, random) {
   const { top: color, radius, level } = liquid;
   const crest = mapRange(22, (progress) => {
     const across = 2 * progress - 1;
-    const lump = random.nextOffset(7) * Math.sin(progress * Math.PI);
+    const lump = random.nextOffset(10) * Math.sin(progress * Math.PI) ** 0.5;
     const tip = 20 * Math.exp(-(((across - 0.05) * 4.5) ** 2));
     return addPoints(mound.getPoint([across, 0]), [0, lump - tip]);
   });

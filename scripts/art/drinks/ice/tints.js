@@ -1,11 +1,22 @@
-import { backlightColor, darkenColor, measureColor, mixColors, WHITE } from '../graphics/index.js';
+import {
+  backlightColor,
+  clampValue,
+  darkenColor,
+  measureColor,
+  mixColors,
+  WHITE,
+} from '../graphics/index.js';
 
 /** Submerged ice takes the colour of the liquid at `height`. */
 export function getSubmergedTint({ liquid, backdrop }, height) {
   const color = liquid.getColorAt(height);
   const wallColor = mixColors(backdrop.base, backdrop.light, 0.5);
   return {
-    light: mixColors(backlightColor(color, 1.3), WHITE, 0.3 * measureColor(color).lightness),
+    light: mixColors(
+      backlightColor(color, 1.3),
+      WHITE,
+      clampValue(measureColor(color).lightness - 0.16, 0, 0.4),
+    ),
     base: mixColors(color, wallColor, liquid.transparency),
     dark: mixColors(darkenColor(color, 0.3), backdrop.dark, liquid.transparency * 1.3),
   };
@@ -15,7 +26,7 @@ export function getSubmergedTint({ liquid, backdrop }, height) {
 export function getExposedTint({ liquid, backdrop }, liquidShare) {
   return {
     light: WHITE,
-    base: mixColors(mixColors(backdrop.light, '#dcedf4', 0.6), liquid.top, liquidShare),
-    dark: mixColors(mixColors(backdrop.dark, '#5d8494', 0.45), liquid.dark, liquidShare),
+    base: mixColors(mixColors(backdrop.light, '#e2f3fb', 0.68), liquid.top, liquidShare),
+    dark: mixColors(mixColors(backdrop.dark, '#6a9cb4', 0.55), liquid.dark, liquidShare),
   };
 }

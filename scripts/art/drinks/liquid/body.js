@@ -4,6 +4,7 @@ import {
   applyTransform,
   applyWarp,
   createFixedGradient,
+  createRadialGradient,
   createVerticalGradient,
   darkenColor,
   drawGlow,
@@ -12,6 +13,7 @@ import {
   mixColors,
   setAlpha,
   strokePath,
+  traceLens,
   traceRectangle,
   WHITE,
 } from '../graphics/index.js';
@@ -59,7 +61,7 @@ export function drawLiquidBody(scene, random) {
   ];
 }
 
-/** Draws the bands of light that an ice-free clear liquid focuses like a lens. */
+/** Draws the bands of light that a column of clear liquid focuses like a lens. */
 function drawLensBands({ vessel, liquid }, edgeColor) {
   const heightRange = [0.06, 0.94].map(liquid.getHeightAt);
   return [
@@ -89,14 +91,16 @@ export function drawLiquidShading(scene) {
     85: recipe.look.bottomColor ? darkenColor(liquid.bottom, 0.2) : edgeColor,
   });
   const edge = strokePath(vessel.interior, edgePaint, isOpaque ? 56 : 44, 0.7);
+  const actsAsLens =
+    liquid.clarity === 'clear' &&
+    ['none', 'few'].includes(recipe.look.ice) &&
+    liquid.depth > vessel.maxRadius * 1.6;
   const bounceColor = lightenColor(liquid.bottom, 0.4);
   return [
-    // Each cube has one tint, so the layers are repainted over the ice to keep their blend smooth.
-    liquid.isLayered && fillPath(liquid.outline, liquid.paint, 0.36),
     drawCoreGlow(scene, 0.14),
     applyBlur(isOpaque ? 20 : 14, applyTransform({ position: [isOpaque ? -16 : 3, 0] }, edge)),
     applyBlur(4, [
-      liquid.clarity === 'clear' && recipe.look.ice === 'none' && drawLensBands(scene, edgeColor),
+      actsAsLens && drawLensBands(scene, edgeColor),
       fillPath(
         vessel.traceStreak(0.84, 0.035, [0.04, 0.98].map(liquid.getHeightAt)),
         liquid.light,
@@ -112,7 +116,30 @@ export function drawLiquidShading(scene) {
   ];
 }
 
-export function drawLiquidSurface({ vessel, liquid }) {
+/** A clear drink in porcelain is deepest in the middle, and pales where the wall shows through. */
+function drawCupDepth({ vessel, liquid }) {
+  const depth = createRadialGradient(
+    { 0: darkenColor(liquid.base, 0.16), 55: liquid.base, 100: liquid.light },
+    [0.44, 0.8],
+    0.78,
+  );
+  const windowReflection = traceLens(
+    [-liquid.radius * 0.8, -liquid.radius * 0.15],
+    [0, -liquid.radius * 0.8],
+    -72,
+    -26,
+  );
+  return [
+    fillPath(liquid.surface, depth),
+    applyTransform(
+      { position: vessel.getAxisPoint(liquid.level), scale: [1, vessel.tilt] },
+      fillPath(windowReflection, WHITE, 0.4),
+    ),
+  ];
+}
+
+export function drawLiquidSurface(scene) {
+  const { vessel, liquid } = scene;
   const { top, surface, radius, level } = liquid;
   const highlight = mixColors(lightenColor(top, 0.3), WHITE, 0.35);
   const sheen = createVerticalGradient({
@@ -126,6 +153,7 @@ export function drawLiquidSurface({ vessel, liquid }) {
   ]);
   return [
     fillPath(surface, sheen, 0.96 - liquid.transparency * 0.8),
+    vessel.material === 'porcelain' && liquid.clarity === 'clear' && drawCupDepth(scene),
     drawGlow(glintCenter, [radius * 0.48, radius * vessel.tilt * 0.5], WHITE, 0.36),
     strokePath(vessel.traceArc(level - 5, [-1, 1], vessel.getInnerRadius), liquid.dark, 4, 0.3),
     strokePath(surface, highlight, 2.4, 0.85),

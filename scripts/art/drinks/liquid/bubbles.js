@@ -9,7 +9,7 @@ import {
 
 const BUBBLE_PAINT = createRadialGradient({ 0: '#ffffff0d', 62: '#ffffff26', 100: '#ffffffe0' });
 
-export function drawBubble(center, radius, opacity = 1) {
+function drawBubble(center, radius, opacity = 1) {
   return [
     fillCircle(center, radius, BUBBLE_PAINT, opacity),
     fillCircle(addPoints(center, [-radius * 0.3, -radius * 0.35]), radius * 0.28, WHITE, opacity),

@@ -6,6 +6,7 @@ import {
   createColor,
   createHorizontalGradient,
   createRadialGradient,
+  createSphereGradient,
   darkenColor,
   drawGrain,
   fillEllipse,
@@ -13,25 +14,29 @@ import {
   getHueDistance,
   getPolarPoint,
   interpolateValue,
+  listDiscPoints,
   mapRange,
   measureColor,
   mixColors,
   strokePath,
   traceEllipse,
+  traceRoundedPolygon,
   WHITE,
 } from '../graphics/index.js';
 
-const THICKNESS = { thin: 20, thick: 56 };
+const THICKNESS = { thin: 20, thick: 56, head: 100 };
+export const HEAD_HEIGHT = 40;
 
 function getFoamColors({ recipe, liquid }) {
   const { lightness, chroma, hue } = measureColor(liquid.top);
-  const isRoasted = lightness < 0.55 && getHueDistance(hue, 55) < 28 && chroma < 0.11;
+  const isBrown = getHueDistance(hue, 55) < 28 && chroma < 0.12;
+  const isRoasted = isBrown && lightness < 0.56;
   // Coffee and cocoa froth to a tan crema; anything else to a pale tint of itself.
   const frothColor = isRoasted
     ? createColor(0.72, 0.08, 66)
-    : createColor(interpolateValue(lightness, 1, 0.8), chroma * 0.3, hue);
+    : createColor(interpolateValue(lightness, 1, 0.76), chroma * 0.42, isBrown ? 76 : hue);
   const base = recipe.look.topColor ?? frothColor;
-  return { base, shade: darkenColor(mixColors(base, liquid.base, 0.22), 0.08) };
+  return { base, shade: darkenColor(mixColors(base, liquid.base, 0.2), 0.11) };
 }
 
 function drawFoamCell(center, radii, { base, shade }) {
@@ -41,9 +46,9 @@ function drawFoamCell(center, radii, { base, shade }) {
   ];
 }
 
-function drawFoamBand({ recipe, vessel, liquid }, random, colors) {
+function drawFoamBand({ recipe, vessel, liquid, hasHead }, random, colors) {
   const { base, shade } = colors;
-  const thickness = Math.min(THICKNESS[recipe.look.foam], liquid.depth * 0.21);
+  const thickness = Math.min(THICKNESS[hasHead ? 'head' : recipe.look.foam], liquid.depth * 0.21);
   const bottomHeight = liquid.level - thickness;
   const shading = createHorizontalGradient({
     0: shade,
@@ -104,5 +109,40 @@ export function drawFoam(scene, random) {
       2.5,
       0.7,
     ),
+  ];
+}
+
+/** Draws the dome of foam that rises above the rim. */
+export function drawFoamHead(scene, random) {
+  const { vessel, liquid } = scene;
+  const colors = getFoamColors(scene);
+  const { base, shade } = colors;
+  const center = vessel.getAxisPoint(liquid.level);
+  const domeScale = HEAD_HEIGHT / liquid.radius + vessel.tilt * 0.75;
+  const crest = mapRange(26, (progress) =>
+    addPoints(
+      center,
+      getPolarPoint(
+        Math.PI * (1 + progress),
+        liquid.radius + 2,
+        domeScale * random.nextFloat(0.95, 1.05),
+      ),
+    ),
+  );
+  const outline = traceRoundedPolygon([
+    ...crest,
+    ...vessel.listArcPoints(liquid.level, [1, -1], vessel.getInnerRadius),
+  ]);
+  const cells = listDiscPoints(random, 260, liquid.radius).map(([across, depth]) => {
+    const radius = 1 + random.nextFloat() ** 5 * 5.5;
+    return drawFoamCell(
+      addPoints(center, [across, depth * domeScale]),
+      [radius, radius * 0.85],
+      colors,
+    );
+  });
+  return [
+    fillPath(outline, createSphereGradient([mixColors(base, WHITE, 0.4), base, shade])),
+    applyClip(outline, cells),
   ];
 }

@@ -2,13 +2,12 @@ import {
   applyWarp,
   createVerticalGradient,
   fillPath,
-  interpolateValue,
   mapRange,
   traceRibbon,
   WHITE,
 } from '../graphics/index.js';
 
-const STEAM_TOP_Y = 70;
+const STEAM_HEIGHT = 310;
 const WISP_PAINT = createVerticalGradient({
   0: '#ffffff00',
   55: WHITE,
@@ -26,10 +25,7 @@ export function drawSteam({ vessel, liquid }, random) {
       mapRange(36, (rise) => {
         const sway = Math.sin(rise * 7 + phase) * (12 + rise * 34);
         const spread = width * Math.sin(rise * Math.PI) * (1 + 0.7 * Math.sin(rise * 11 + phase));
-        return [
-          startX + sway + side * spread,
-          interpolateValue(liquid.surfaceY - 10, STEAM_TOP_Y, rise),
-        ];
+        return [startX + sway + side * spread, liquid.surfaceY - 10 - rise * STEAM_HEIGHT];
       }),
     );
     return fillPath(traceRibbon(...edges), WISP_PAINT, opacity);

@@ -11,6 +11,7 @@ import {
   fillPath,
   getPolarPoint,
   GOLDEN_ANGLE,
+  listDiscPoints,
   mapAngles,
   mapRange,
   ORIGIN,
@@ -88,7 +89,7 @@ export function drawAggregateBerry(colors, elongation = 1.1) {
   ];
 }
 
-export function traceStar(pointCount, outerRadius, innerRadius) {
+function traceStar(pointCount, outerRadius, innerRadius) {
   return tracePolygon(
     mapAngles(pointCount * 2, (angle, index) =>
       getPolarPoint(angle, index % 2 ? innerRadius : outerRadius),
@@ -138,7 +139,7 @@ export function drawDriedFruit(random, radii, colors) {
 }
 
 const STRAWBERRY_OUTLINE =
-  'M0-40C22-50 46-36 42-8C39 18 16 50 0 50C-16 50-39 18-42-8C-46-36-22-50 0-40Z';
+  'M0-38C22-52 48-36 43-8C39 18 12 56 0 56C-12 56-39 18-43-8C-48-36-22-52 0-38Z';
 
 export function drawStrawberry(random) {
   const seeds = mapRange(6, (descent, rowIndex) =>
@@ -174,7 +175,7 @@ export function drawStrawberrySlice() {
   return [
     fillPath(
       STRAWBERRY_OUTLINE,
-      createRadialGradient({ 0: '#ffe6dc', 42: '#ff9584', 85: '#ee3038' }),
+      createRadialGradient({ 0: '#ffe6dc', 30: '#ff9584', 66: '#ec2a34' }),
     ),
     mapAngles(14, (angle) =>
       fillPath(
@@ -185,5 +186,29 @@ export function drawStrawberrySlice() {
     ),
     fillPath(traceLens([0, -34], [0, 26], 11), '#ffb4a4'),
     strokePath(STRAWBERRY_OUTLINE, '#c81224', 3.5),
+  ];
+}
+
+export function drawLychee(random) {
+  return [
+    fillPath(
+      traceBlob(random, [38, 40], 0.04, 40),
+      createSphereGradient(['#ff9a8c', '#dc4452', '#8c1c30']),
+    ),
+    listDiscPoints(random, 60, 36).map((center) => [
+      fillCircle(addPoints(center, [1, 1.4]), 2.8, '#7c1428', 0.4),
+      fillCircle(center, 1.7, '#ffc4b0', 0.6),
+    ]),
+  ];
+}
+
+export function drawTomato() {
+  return [
+    drawGlossyFruit([50, 45], ['#ff7c54', '#e42c1c', '#8e100c']),
+    applyTransform(
+      { position: [2, -35], scale: [1, 0.5] },
+      fillPath(traceStar(5, 30, 8), '#3c8a2c'),
+    ),
+    strokePath('M2-36L6-52', '#4c9a34', 5),
   ];
 }

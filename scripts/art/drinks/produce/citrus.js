@@ -143,7 +143,7 @@ export function drawCitrusWedge(random, citrus) {
     [radius * 2, -radius * 2],
     [-radius * 2, -radius * 2],
   ]);
-  return applyTransform({ position: [0, radius * 0.3], rotation: 14, scale: [1.12, 0.92] }, [
+  return applyTransform({ position: [-12, radius * 0.56], rotation: 12, scale: [1.12, 0.92] }, [
     applyClip(upperHalf, [
       fillEllipse(
         [1, 0],

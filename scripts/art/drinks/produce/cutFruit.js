@@ -42,15 +42,21 @@ export const FRUITS = {
     taper: 0.16,
     elongation: 1.08,
   },
-  peach: { flesh: ['#ffd470', '#fdb23e', '#e2602c'], skin: ['#ffc878', '#f4793e', '#b52a2c'] },
+  peach: {
+    flesh: ['#ffd470', '#fdb23e', '#e2602c'],
+    skin: ['#ffdc94', '#fa9a58', '#c03c38'],
+    blush: '#dc3440',
+  },
   plum: { flesh: ['#ffcf6c', '#f59a3c', '#cc4430'], skin: ['#c4608a', '#7c1c48', '#380a26'] },
   mango: {
     flesh: ['#ffd84e', '#fdb118', '#e6850a'],
-    skin: ['#ffd23e', '#f58a24', '#b82a24'],
-    taper: 0.12,
-    elongation: 1.25,
+    skin: ['#ffe04e', '#f2b22a', '#7c8c22'],
+    blush: '#e0302c',
+    taper: -0.1,
+    elongation: 1.3,
   },
   pomegranate: { skin: ['#f8705e', '#c81e30', '#6c0818'] },
+  fig: { skin: ['#b07aa4', '#64305e', '#2c1232'], taper: 0.46, elongation: 1 },
   papaya: { flesh: ['#ffa660', '#fb7e3a', '#e2541e'], skin: ['#e4d24e', '#9cae30', '#55741c'] },
   melon: { flesh: ['#f6fbd0', '#e6f0a4', '#f2d888'], skin: ['#ffe464', '#eec024', '#a88410'] },
   watermelon: { flesh: ['#ff8a84', '#f54552', '#d0223c'], skin: ['#e9f5c8', '#58a040', '#1c5a28'] },
@@ -100,7 +106,7 @@ export function drawDie(random, { flesh }) {
   ];
 }
 
-export function drawSeededSlice(random, { flesh, skin }, { seedColor, seedCount, seedLength }) {
+function drawSeededSlice(random, { flesh, skin }, { seedColor, seedCount, seedLength }) {
   const radius = 74;
   return [
     fillCircle([6, 3], radius, skin[2]),
@@ -211,46 +217,18 @@ export function drawWatermelonWedge() {
   ]);
 }
 
-/** Draws a whole apple-like fruit that stands on the line y = 0. */
-export function drawWholeFruit({ skin, taper = -0.06, elongation = 0.94 }, crown) {
-  const radius = 76;
-  const halfHeight = radius * elongation;
-  const outline = traceRoundedPolygon(
-    mapAngles(28, (angle) => {
-      const [across, down] = getPolarPoint(angle, 1);
-      const dimple = 0.08 * Math.max(0, -down) ** 30;
-      return [
-        across * radius * (1 - taper * 0.45 + taper * 0.62 * Math.tanh(down * 3)),
-        down * halfHeight * (1 - dimple),
-      ];
-    }),
-  );
-  return applyTransform({ position: [0, -halfHeight], rotation: -8 }, [
-    fillPath(outline, createSphereGradient(skin)),
-    drawGrain(outline, { color: skin[0], frequency: [0.2, 0.05], opacity: 0.3 }),
-    drawGlow([-24, -22], [22, 28], WHITE, 0.5),
-    drawGlow([22, halfHeight * 0.76], [32, 11], skin[0], 0.45),
-    applyTransform({ position: [0, 14 - halfHeight] }, [
-      drawGlow(ORIGIN, [22, 9], skin[2], 0.9),
-      crown,
-    ]),
-  ]);
+export function drawKiwiSlice(random) {
+  return drawSeededSlice(random, FRUITS.kiwi, {
+    seedColor: '#1e1a0e',
+    seedCount: 24,
+    seedLength: 9,
+  });
 }
 
-export function drawFruitStalk() {
-  return [
-    strokePath('M0 0Q-1-22 8-36', '#5c3a1a', 5.5),
-    fillPath(
-      traceLens([2, -18], [-62, -42], 26),
-      createVerticalGradient({ 0: '#7cbb48', 100: '#2f7428' }),
-    ),
-    fillPath(traceLens([2, -18], [-60, -41], 1.6), '#c6e696'),
-  ];
-}
-
-export function drawPomegranateCalyx() {
-  return fillPath(
-    'M-12 2L-11-14-21-32-8-26 0-38 8-26 21-32 11-14 12 2Z',
-    createSphereGradient(FRUITS.pomegranate.skin),
-  );
+export function drawCucumberSlice(random) {
+  return drawSeededSlice(random, FRUITS.cucumber, {
+    seedColor: '#fbfde8',
+    seedCount: 11,
+    seedLength: 18,
+  });
 }

@@ -24,7 +24,7 @@ export const LEAVES = {
     serration: 0.13,
     veinCount: 6,
     relief: 1,
-    colors: ['#c6ea7c', '#62b238', '#2f7d22'],
+    colors: ['#d2f086', '#6fbd3a', '#348424'],
   },
   basil: {
     widthRatio: 0.35,
@@ -61,7 +61,7 @@ const TOOTH_COUNT = 10;
 /** Draws a leaf that points up from the origin. `shade` darkens it, from 0 to 1. */
 export function drawLeaf(random, species, length, shade = 0.2) {
   const [light, base, dark] = species.colors.map((color) =>
-    mixColors(color, darkenColor(species.colors[2], 0.45), shade * 0.62),
+    mixColors(color, darkenColor(species.colors[2], 0.45), shade * 0.55),
   );
   const bend = random.nextOffset(0.18) * length;
 

@@ -1,9 +1,12 @@
 // Spices, nuts, seeds and petals, centred on the origin. Colours are [light, base, dark].
 import {
+  applyClip,
   applyTransform,
+  createDiagonalGradient,
   createHorizontalGradient,
   createRadialGradient,
   createSphereGradient,
+  createVerticalGradient,
   darkenColor,
   drawGlow,
   fillCircle,
@@ -74,7 +77,7 @@ export function drawAlmondFlake() {
     drawKernel(44, ['#c88a4c', '#a8642c', '#7a4218']),
     applyTransform(
       { position: [0, -1.5] },
-      fillPath('M20 0C9-12-20-15-20 0S9 12 20 0Z', '#fdf2d6'),
+      fillPath('M20 0C9-12-20-15-20 0S9 12 20 0Z', '#f6e2b4'),
     ),
   ];
 }
@@ -153,5 +156,29 @@ export function drawGingerSlice(random) {
     fillPath(outline, createRadialGradient({ 0: '#fdf0a8', 100: '#eed27a' })),
     strokePath(traceBlob(random, [34, 24], 0.1, 10), '#d4b458', 2, 0.7),
     strokePath(outline, '#b88a4c', 4),
+  ];
+}
+
+export function drawChocolateSquare() {
+  return [
+    fillPath(
+      'M-46-6L4-28L46-8V10L-4 34L-46 12Z',
+      createHorizontalGradient({ 44: '#542a14', 46: '#2e140a' }),
+    ),
+    fillPath('M-46-6L4-28L46-8L-4 16Z', '#5e3018'),
+    fillPath('M-32-9L4-25L32-11L-4 6Z', createDiagonalGradient({ 0: '#9c6440', 100: '#6c3a1e' })),
+  ];
+}
+
+export function drawPeanut(random) {
+  const outline = 'M0-13C20-28 48-22 48 0S20 27 0 13C-20 27-48 22-48 0S-20-28 0-13Z';
+  return [
+    fillPath(outline, createVerticalGradient({ 0: '#f4dca8', 55: '#d8ac68', 100: '#9c6e34' })),
+    applyClip(
+      outline,
+      mapRange(60, () =>
+        fillEllipse([random.nextOffset(46), random.nextOffset(20)], [3, 1.6], '#8c5e28', 0.35),
+      ),
+    ),
   ];
 }

@@ -19,7 +19,15 @@ import {
   WHITE,
 } from '../graphics/index.js';
 import { FRUITS } from './cutFruit.js';
-import { drawLeaf, LEAVES } from './leaves.js';
+import { drawLeaf } from './leaves.js';
+
+const CELERY_LEAF = {
+  widthRatio: 0.28,
+  serration: 0.5,
+  veinCount: 3,
+  relief: 0.4,
+  colors: ['#e0f49c', '#94cc50', '#54982e'],
+};
 
 function traceRod(halfWidth, length) {
   return (
@@ -80,12 +88,12 @@ export function drawCeleryStalk(random, length) {
   return [
     fillPath(traceRod(21, length - 20), ribs),
     drawStriations(random, 21, length - 20, ['#5c8e2e', '#f0fac8']),
-    [-62, 52, -30, 24, -4].map((rotation, index) =>
+    [-74, 66, -36, 30, -4].map((rotation, index) =>
       applyTransform({ position: [rotation * 0.22, 28 - length], rotation }, [
-        strokePath('M0 0V-36', '#b4d872', 11),
+        strokePath('M0 0V-44', '#b4d872', 8),
         applyTransform(
-          { position: [0, -26] },
-          drawLeaf(random, LEAVES['coriander-leaf'], random.nextFloat(66, 86), 0.6 - index * 0.15),
+          { position: [0, -36] },
+          drawLeaf(random, CELERY_LEAF, 52 + index * 11, 0.4 - index * 0.1),
         ),
       ]),
     ),

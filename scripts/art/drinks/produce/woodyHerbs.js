@@ -11,22 +11,22 @@ import {
 
 export const WOODY_HERBS = {
   rosemary: {
-    leafCount: 24,
-    leafLength: 66,
+    leafSpacing: 12,
+    leafLength: 74,
     leafWidth: 10,
     stemColor: '#76603a',
     colors: ['#96bb72', '#467a46', '#1d452c'],
   },
   thyme: {
-    leafCount: 20,
-    leafLength: 29,
-    leafWidth: 14,
+    leafSpacing: 13,
+    leafLength: 35,
+    leafWidth: 16,
     stemColor: '#7d5a3c',
-    colors: ['#a8c878', '#5c8f48', '#2f5c32'],
+    colors: ['#94b864', '#487c3a', '#224a28'],
     branchAngles: [-20, 22],
   },
   dill: {
-    leafCount: 34,
+    leafSpacing: 8,
     leafLength: 72,
     leafWidth: 3.4,
     stemColor: '#6fa548',
@@ -37,10 +37,10 @@ export const WOODY_HERBS = {
 
 function drawBranch(random, herb, length) {
   const [light, base, dark] = herb.colors;
-  const getStemPoint = (progress) => [Math.sin(progress * 2.4) * 16, 64 - length * progress];
+  const getStemPoint = (progress) => [Math.sin(progress * 2.4) * 16, -length * progress];
 
   function drawLeaves(colorRange, spreadRange) {
-    return mapRange(herb.leafCount, (progress, index) => {
+    return mapRange(length / herb.leafSpacing, (progress, index) => {
       const leafLength = herb.leafLength * random.nextFloat(0.75, 1.1) * (1 - progress ** 2 * 0.38);
       const rotation =
         (index % 2 ? 1 : -1) * random.nextFloat(...spreadRange) * (1 - progress ** 2 * 0.5);
@@ -62,11 +62,12 @@ function drawBranch(random, herb, length) {
   ];
 }
 
-export function drawWoodySprig(random, herb) {
+/** Draws a sprig that points up from the origin, with any side branches near its tip. */
+export function drawWoodySprig(random, herb, length = 250) {
   return [
     herb.branchAngles?.map((rotation) =>
-      applyTransform({ rotation }, drawBranch(random, herb, 195)),
+      applyTransform({ position: [10, 220 - length], rotation }, drawBranch(random, herb, 180)),
     ),
-    drawBranch(random, herb, 245),
+    drawBranch(random, herb, length),
   ];
 }

@@ -6,6 +6,8 @@
  * headroom      distance from the rim down to the liquid
  * tilt          minor-to-major axis ratio of a horizontal circle, set by the viewing angle
  * decorations   ids from decorations.js, of which each recipe gets one
+ * canHoldHead   whether thick foam rises above the rim
+ * maxZoom       limit for framing.js, so that the portrait crop keeps the whole vessel
  * layout        id of the placement rules in garnish/layouts.js
  */
 const DEFAULTS = {
@@ -17,12 +19,15 @@ const DEFAULTS = {
   decorations: ['plain'],
   layout: 'tall',
   garnishScale: 1,
+  canHoldHead: false,
+  maxZoom: 1.17,
 };
 
 const SHAPES = {
   highball: {
     profile: { 0: 136, 280: 143, 570: 152 },
     floorHeight: 56,
+    canHoldHead: true,
     decorations: ['plain', 'plain', 'plain', 'reeded', 'starburst'],
   },
   rocks: {
@@ -37,6 +42,7 @@ const SHAPES = {
   tumbler: {
     profile: { 0: 134, 170: 160, 350: 178, 520: 188 },
     floorHeight: 50,
+    canHoldHead: true,
     baseY: 858,
     tilt: 0.22,
     headroom: 50,
@@ -53,6 +59,7 @@ const SHAPES = {
   milkshake: {
     profile: { 66: 24, 90: 58, 190: 82, 340: 108, 460: 144, 560: 158 },
     floorHeight: 102,
+    canHoldHead: true,
     foot: { radius: 128, stemRadius: 22 },
     baseY: 890,
     headroom: 26,
@@ -65,6 +72,7 @@ const SHAPES = {
     tilt: 0.21,
     headroom: 26,
     layout: 'shallow',
+    maxZoom: 1.1,
   },
   martini: {
     profile: { 335: 10, 490: 136, 645: 262 },
@@ -72,6 +80,7 @@ const SHAPES = {
     foot: { radius: 146, stemRadius: 8 },
     headroom: 36,
     layout: 'shallow',
+    maxZoom: 1.1,
   },
   margarita: {
     profile: { 270: 12, 286: 52, 330: 82, 388: 94, 420: 134, 458: 208, 516: 244, 590: 252 },
@@ -79,6 +88,7 @@ const SHAPES = {
     foot: { radius: 146, stemRadius: 10 },
     headroom: 36,
     layout: 'shallow',
+    maxZoom: 1.1,
   },
   flute: {
     profile: { 220: 10, 246: 42, 325: 82, 450: 100, 590: 96, 715: 84 },
@@ -100,6 +110,7 @@ const SHAPES = {
     material: 'copper',
     profile: { 0: 168, 30: 180, 230: 199, 440: 183, 480: 180 },
     floorHeight: 20,
+    canHoldHead: true,
     handle: { topHeight: 390, bottomHeight: 105, reach: 205, thickness: 32 },
     centerX: 462,
     baseY: 850,
@@ -110,6 +121,7 @@ const SHAPES = {
   mug: {
     profile: { 0: 146, 40: 170, 150: 184, 320: 187, 470: 187 },
     floorHeight: 48,
+    canHoldHead: true,
     handle: { topHeight: 380, bottomHeight: 125, reach: 200, thickness: 38 },
     centerX: 468,
     baseY: 850,
@@ -123,6 +135,7 @@ const SHAPES = {
     floorHeight: 20,
     handle: { topHeight: 280, bottomHeight: 105, reach: 170, thickness: 32 },
     saucerRadius: 340,
+    maxZoom: 1.06,
     centerX: 480,
     baseY: 785,
     tilt: 0.35,
@@ -135,6 +148,7 @@ const SHAPES = {
     floorHeight: 20,
     handle: { topHeight: 255, bottomHeight: 100, reach: 150, thickness: 26 },
     saucerRadius: 305,
+    maxZoom: 1.12,
     centerX: 485,
     baseY: 775,
     tilt: 0.35,

@@ -1,8 +1,8 @@
 import { ML_PER_OZ } from '../constants/units.js';
-import { formatNumber } from '../i18n/numbers.js';
+import { formatNumber, roundToDecimals } from '../i18n/numbers.js';
 import { getLineGrams, getMeasuredMl } from './nutrition.js';
 
-const OZ_PER_QUART = 32;
+export const OZ_PER_QUART = 32;
 
 // Beyond this many spoons, dashes or pinches, the amount is shown by volume or weight.
 const MAX_SMALL_MEASURE_COUNT = 12;
@@ -51,8 +51,9 @@ function formatOunces(oz, { t, language, usesLargeUnits }) {
 }
 
 function formatMetric(value, unitLabel, largeUnitLabel, { t, language, usesLargeUnits }) {
+  const largeValue = roundToDecimals(value / 1000, 2);
   return usesLargeUnits && value >= 1000
-    ? appendUnit(formatNumber(value / 1000, language, 2), largeUnitLabel, value / 1000, t)
+    ? appendUnit(formatNumber(largeValue, language, 2), largeUnitLabel, largeValue, t)
     : appendUnit(formatNumber(value, language, 1), unitLabel, value, t);
 }
 

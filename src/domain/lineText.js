@@ -6,7 +6,7 @@ import { getContents } from './lines.js';
 
 /** Ingredient names that start with one of these keep their capital inside a sentence. */
 const PROPER_NOUN_PATTERN =
-  /^(Earl|Turkish|Türk|Worcestershire|Hindistan|Italian|İtalyan|Antep|Seville)/;
+  /^(Earl|Turkish|Türk|Worcestershire|Hindistan|Italian|İtalyan|Antep|Frenk|Seville)/;
 
 export function getInlineName(ingredient, language) {
   const name = ingredient.name[language];

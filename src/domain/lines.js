@@ -3,7 +3,8 @@ import { CONTAINS_FLAGS } from '../constants/flags.js';
 /**
  * Resolves `line` against the bar.
  * - `status`: 'met', 'missing', or 'avoided' if neither it nor a substitute may be used.
- * - `usedIngredient`: what goes in the glass; null for an avoided garnish, which is left out.
+ * - `usedIngredient`: what goes in the glass; null for an avoided garnish, which is left out
+ *   unless the bar holds a substitute.
  * - `isSwap`: the ingredient is avoided and `usedIngredient` replaces it.
  * - `addedFlags`: what a substitute contains that the ingredient does not.
  */
@@ -12,18 +13,22 @@ export function resolveLine(line, match) {
   const { index, optionIds } = match.requirementsById.get(line.ingredientId);
   const meetingId = match.meetingIds[index];
 
-  let status = meetingId === null ? 'missing' : 'met';
-  if (optionIds.length === 0) status = 'avoided';
+  const isAvoided = match.avoidedIds.has(ingredient.id);
+  const isLeftOut = line.optional && isAvoided && meetingId === null;
 
-  const chosenIngredient = match.ingredientsById.get(meetingId ?? optionIds[0] ?? ingredient.id);
+  let status = meetingId === null ? 'missing' : 'met';
+  if (optionIds.length === 0 || isLeftOut) status = 'avoided';
+
+  const chosenIngredient =
+    status === 'avoided' ? ingredient : match.ingredientsById.get(meetingId ?? optionIds[0]);
   const isSubstituted = chosenIngredient !== ingredient;
   return {
     ...line,
     ingredient,
     status,
-    usedIngredient: status === 'avoided' && line.optional ? null : chosenIngredient,
+    usedIngredient: isLeftOut ? null : chosenIngredient,
     isSubstituted,
-    isSwap: isSubstituted && match.avoidedIds.has(ingredient.id),
+    isSwap: isSubstituted && isAvoided,
     addedFlags: chosenIngredient.contains.filter((flag) => !ingredient.contains.includes(flag)),
   };
 }

@@ -24,15 +24,16 @@ export function getLineGrams(line, ingredient) {
 
 /**
  * Computes the nutrients, acid and volume of one serving. Optional lines contribute nothing.
- * `isComplete` is false if a required line has no nutrition data or no known weight.
+ * `isComplete` is false if any line has an own ingredient, or a required line has no known weight.
  */
 export function computeNutrition({ ingredients: lines, baseServings }, ingredientsById) {
   const totals = { acidG: 0, volumeMl: 0, isComplete: true };
   for (const nutrient of NUTRIENTS) totals[nutrient] = 0;
 
   for (const line of lines) {
-    if (line.optional) continue;
     const ingredient = ingredientsById.get(line.ingredientId);
+    if (ingredient.isOwn) totals.isComplete = false;
+    if (line.optional) continue;
     const servingRatio = (line.yieldRatio ?? ingredient.yieldRatio ?? 1) / baseServings;
     if (line.amountMl !== null) totals.volumeMl += line.amountMl * servingRatio;
 

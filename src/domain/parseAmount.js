@@ -1,13 +1,18 @@
-import { numericQuantity } from 'numeric-quantity';
-
 import { MAX_AMOUNT_ML, MAX_COUNT } from '../constants/limits.js';
 import { ML_PER_OZ } from '../constants/units.js';
-import { NUMBER_MARKS, roundToDecimals } from '../i18n/numbers.js';
+import { NUMBER_MARKS, parseQuantity, roundToDecimals } from '../i18n/numbers.js';
 import { UNIT_ALIASES } from '../i18n/unitAliases.js';
+import { OZ_PER_QUART } from './formatAmount.js';
 import { getMeasuredMl } from './nutrition.js';
 import { normaliseSearchText } from './search.js';
 
-export const ML_PER_VOLUME_UNIT = { ml: 1, cl: 10, litre: 1000, oz: ML_PER_OZ };
+export const ML_PER_VOLUME_UNIT = {
+  ml: 1,
+  cl: 10,
+  litre: 1000,
+  oz: ML_PER_OZ,
+  qt: OZ_PER_QUART * ML_PER_OZ,
+};
 
 const THOUSANDS_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
@@ -18,15 +23,23 @@ function parseNumber(text, language) {
       ? { value: Number(text.replace(thousandsMark, '')) }
       : { error: 'ambiguous' };
   }
-  // numericQuantity skips commas as thousands separators, so "1,2,3" must not reach it.
-  if (text.split(/[.,]/).length > 2) return { error: 'notANumber' };
-  const value = numericQuantity(text.replace(',', '.'), { round: false });
+  const value = parseQuantity(text);
   return Number.isFinite(value) ? { value } : { error: 'notANumber' };
 }
 
-function findUnitByAlias(unitText) {
-  const alias = normaliseSearchText(unitText.replaceAll('.', ' '));
-  return Object.keys(UNIT_ALIASES).find((unit) => UNIT_ALIASES[unit].includes(alias));
+/** If several units share the alias, as piece and pod share "tane", `fieldUnit` has priority. */
+function findUnitByAlias(unitText, fieldUnit) {
+  const alias = normaliseSearchText(unitText);
+  const units = Object.keys(UNIT_ALIASES).filter((unit) => UNIT_ALIASES[unit].includes(alias));
+  return units.includes(fieldUnit) ? fieldUnit : units[0];
+}
+
+function createAmount(value, unit) {
+  if (unit === 'kg') return createAmount(value * 1000, 'g');
+  const mlPerUnit = ML_PER_VOLUME_UNIT[unit];
+  return mlPerUnit
+    ? { amountMl: roundToDecimals(value * mlPerUnit, 2), count: null, unitLabel: null }
+    : { amountMl: null, count: roundToDecimals(value, 2), unitLabel: unit };
 }
 
 /** Returns the error code of an amount outside the allowed range, or null. */
@@ -49,13 +62,10 @@ export function parseAmount(text, fieldUnit, language) {
   const { value, error: numberError } = parseNumber(numberText.trim(), language);
   if (numberError) return { error: numberError };
 
-  const unit = unitText === '' ? fieldUnit : findUnitByAlias(unitText);
+  const unit = unitText === '' ? fieldUnit : findUnitByAlias(unitText, fieldUnit);
   if (!unit) return { error: 'unknownUnit' };
 
-  const mlPerUnit = ML_PER_VOLUME_UNIT[unit];
-  const amount = mlPerUnit
-    ? { amountMl: roundToDecimals(value * mlPerUnit, 2), count: null, unitLabel: null }
-    : { amountMl: null, count: roundToDecimals(value, 2), unitLabel: unit };
+  const amount = createAmount(value, unit);
   const error = validateAmount(amount);
   return error ? { error } : { amount };
 }

@@ -5,14 +5,20 @@ import { LANGUAGES } from '../constants/vocabulary.js';
 const MAX_SUGGESTION_COUNT = 6;
 const MIN_SUGGESTION_QUERY_LENGTH = 3;
 
-/** Removes case, accents, apostrophes and surplus spaces. i, ı, İ and I all become i. */
-export function normaliseSearchText(text) {
+/** i, ı, İ and I all become i. */
+export function removeCaseAndAccents(text) {
   return text
     .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .replace(/ı/g, 'i')
-    .replace(/[\s-]+/g, ' ')
+    .replace(/ı/g, 'i');
+}
+
+/** Removes case, accents and apostrophes, and separates words with single spaces. */
+export function normaliseSearchText(text) {
+  return removeCaseAndAccents(text)
+    .replace(/['‘’]/g, '')
+    .replace(/[\s.,&-]+/g, ' ')
     .trim();
 }
 

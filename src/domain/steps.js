@@ -1,8 +1,15 @@
-const SECONDS_PER_TIME_UNIT = [
-  { pattern: /^(sec|saniye|sn\b)/i, seconds: 1 },
-  { pattern: /^(min(s?\b|ute)|dakika|dk\b)/i, seconds: 60 },
-  { pattern: /^(hour|hrs?\b|saat)/i, seconds: 3600 },
+import { parseQuantity } from '../i18n/numbers.js';
+import { removeCaseAndAccents } from './search.js';
+
+// The Turkish words may carry a suffix: "5 dakikada".
+const TIME_UNITS = [
+  { pattern: /^(s|secs?|seconds?|sn|saniye.*)$/, seconds: 1 },
+  { pattern: /^(mins?|minutes?|dk|dakika.*)$/, seconds: 60 },
+  { pattern: /^(h|hrs?|hours?|sa|saat.*)$/, seconds: 3600 },
 ];
+
+// A number ("1.5", "1/2", "1 1/2", "1½") and the word that follows it.
+const QUANTITY_PATTERN = /((?:\d+ )?\d+\/[1-9]\d*|(?:\d+ ?)?[¼½¾]|\d+(?:[.,]\d+)?)[\s-]*([a-z]+)/g;
 
 /**
  * Converts a user's step texts to steps. A text that is unchanged from `sourceSteps` resolves to
@@ -25,9 +32,9 @@ export function getStepSeconds(step) {
   if (!step.isEdited) return step.seconds ?? null;
 
   const durations = [];
-  for (const [, number, word] of step.en.matchAll(/(\d[\d.,/]*)\s*([a-z]+)/gi)) {
-    const timeUnit = SECONDS_PER_TIME_UNIT.find(({ pattern }) => pattern.test(word));
-    if (timeUnit) durations.push(Math.round(Number(number.replace(',', '.')) * timeUnit.seconds));
+  for (const [, numberText, word] of removeCaseAndAccents(step.en).matchAll(QUANTITY_PATTERN)) {
+    const timeUnit = TIME_UNITS.find(({ pattern }) => pattern.test(word));
+    if (timeUnit) durations.push(Math.round(parseQuantity(numberText) * timeUnit.seconds));
   }
   return durations.length === 1 && durations[0] > 0 ? durations[0] : null;
 }

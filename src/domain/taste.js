@@ -17,7 +17,10 @@ function getLevelPercent(level) {
 function parseAdjustableLine(draftLine, taste, ingredientsById, language) {
   if (draftLine.optional || ingredientsById.get(draftLine.ingredientId)?.taste !== taste)
     return null;
-  const { line } = parseDraftLine(draftLine, language);
+  // `amount` is not validated, so that a level that exceeded the maximum can be reversed.
+  const line = draftLine.amount
+    ? { ...draftLine, ...draftLine.amount }
+    : parseDraftLine(draftLine, language).line;
   return line && (line.amountMl ?? line.count) !== null ? line : null;
 }
 

@@ -1,3 +1,5 @@
+import { numericQuantity } from 'numeric-quantity';
+
 export const NUMBER_MARKS = {
   en: { decimal: '.', thousands: ',' },
   tr: { decimal: ',', thousands: '.' },
@@ -5,6 +7,13 @@ export const NUMBER_MARKS = {
 
 export function roundToDecimals(value, decimalCount) {
   return Number(value.toFixed(decimalCount));
+}
+
+/** Parses a fraction, or a decimal with either mark. Returns NaN for any other `text`. */
+export function parseQuantity(text) {
+  // numericQuantity skips commas as thousands separators, so "1,2,3" must not reach it.
+  if (text.split(/[.,]/).length > 2) return NaN;
+  return numericQuantity(text.replace(/[.,]$/, '').replace(',', '.'), { round: false });
 }
 
 /** Formats `value` for an input field: a decimal mark, but no thousands separator. */

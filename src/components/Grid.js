@@ -1,6 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
+import { ListCell } from './ListCell';
+
 // Filtering replaces the data, and anchoring to an old row would scroll the new results away.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
@@ -28,6 +30,7 @@ export function GridRow({ items, columnCount, renderCell, style }) {
 export function RecyclingList(props) {
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={styles.content}

@@ -47,9 +47,7 @@ export function BottomSheet({ title, onDismiss, children }) {
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onDismiss}
-        onKeyDown={(event) =>
-          event.key === 'Escape' && event.currentTarget.contains(event.target) && onDismiss()
-        }
+
         style={[
           styles.sheet,
           { paddingBottom: insets.bottom, transform: [{ translateY: dragOffset }] },

@@ -33,7 +33,9 @@ export function ImportDialog({ preview, onImport, onDismiss }) {
             .filter(([, count]) => count > 0)
             .map(([kind, count]) => (
               <View key={kind} accessible role="listitem" style={styles.countRow}>
-                <AppText variant="bodyLarge">{t(`recordKinds.${kind}`)}</AppText>
+                <AppText variant="bodyLarge" style={styles.kind}>
+                  {t(`recordKinds.${kind}`)}
+                </AppText>
                 <AppText variant="titleSmall">{formatNumber(count, language)}</AppText>
               </View>
             ))}
@@ -61,5 +63,6 @@ export function ImportDialog({ preview, onImport, onDismiss }) {
 
 const styles = StyleSheet.create({
   countRow: { flexDirection: 'row', justifyContent: 'space-between', gap: 12, paddingVertical: 2 },
+  kind: { flex: 1 },
   switchRow: { paddingHorizontal: 0 },
 });

@@ -1,0 +1,114 @@
+import { readFile } from 'node:fs/promises';
+
+import { AppDriver, toBarRecords } from './support/AppDriver.js';
+import { expect, test } from './support/test.js';
+
+const createFile = (text) => ({
+  name: 'backup.json',
+  mimeType: 'application/json',
+  buffer: Buffer.from(text),
+});
+
+test('ounces stay chosen after a restart', async ({ app, page }) => {
+  await app.open('/settings');
+  await app.tap('oz', 'radio');
+  await page.goto('/recipe/virgin-mojito');
+  await expect(app.getLine('Lime juice')).toContainText('1 oz');
+});
+
+test('two browser tabs keep each other’s ticks', async ({ app, page, context }) => {
+  const otherApp = new AppDriver(await context.newPage());
+  await app.open('/bar');
+  await otherApp.open('/bar');
+
+  await app.tap('Lemon', 'checkbox');
+  await otherApp.tap('Sugar', 'checkbox');
+
+  await expect(app.getControl('status', '2 ingredients owned')).toBeVisible();
+  await page.reload();
+  await expect(app.getControl('status', '2 ingredients owned')).toBeVisible();
+});
+
+test('an unreadable value is reported and kept, and the rest opens', async ({ app, page }) => {
+  await app.open('/metadata.json', { bar: toBarRecords(['lemon']) });
+  await page.evaluate(() => localStorage.setItem('ferah/favourites', '{"half written'));
+  await page.goto('/');
+  await expect(page.getByRole('alert')).toContainText('could not be read');
+
+  await app.tap('Favourite: Affogato', 'checkbox');
+  await app.openTab('My Bar');
+
+  await expect(app.getControl('status', '1 ingredient owned')).toBeVisible();
+  expect(await page.evaluate(() => Object.values(localStorage))).toContain('{"half written');
+});
+
+test('without a personal cloud, sync reports it and points to the backup file', async ({ app }) => {
+  await app.open('/settings');
+  await app.tap('Cloud sync', 'switch');
+
+  await expect(
+    app.getText('Cloud storage unavailable — your data is safe on this device'),
+  ).toBeVisible();
+  await expect(app.getText(/export a backup file/)).toBeVisible();
+});
+
+test('import offers to restore what was deleted since the backup', async ({ app }) => {
+  await app.open('/settings', { favourites: [{ recipeId: 'affogato' }] });
+  const backupPath = await app.exportBackup();
+  await app.openTab('Discover');
+  await app.tap('Favourite: Affogato', 'checkbox');
+  await app.openTab('Settings');
+
+  await app.chooseBackup(backupPath);
+  await expect(app.getText(/deleted or changed 1 item/)).toBeVisible();
+  await app.tapInDialog('Restore it too', 'switch');
+  await app.tapInDialog('Import');
+
+  await app.openTab('Discover');
+  await expect(app.getControl('checkbox', 'Favourite: Affogato')).toBeChecked();
+});
+
+test('a backup re-saved with a BOM, CRLF and indentation reads the same', async ({ app }) => {
+  await app.open('/settings', { bar: toBarRecords(['lemon']) });
+  const backup = JSON.parse(await readFile(await app.exportBackup(), 'utf8'));
+
+  await app.chooseBackup(
+    createFile(`\uFEFF${JSON.stringify(backup, null, 4).replaceAll('\n', '\r\n')}`),
+  );
+
+  await expect(app.getText('It holds nothing newer than what is already here.')).toBeVisible();
+});
+
+test('a truncated backup gets a message that names the cause', async ({ app, page }) => {
+  await app.open('/settings');
+  await app.chooseBackup(createFile('{"app":"ferah","format":1,"records":{"bar":['));
+  await expect(page.getByRole('alert')).toContainText('cut short');
+});
+
+test.describe(() => {
+  test.use({ entry: 'dev' });
+
+  test('a failed write is shown', async ({ app, page }) => {
+    await app.open('/?storage=failing');
+    await app.tap('Favourite: Affogato', 'checkbox');
+    await expect(page.getByRole('alert')).toContainText('not saved yet');
+  });
+
+  test('a slow cloud blocks no screen and times out into the error', async ({ app, page }) => {
+    await page.clock.install();
+    await app.open('/settings?cloud=slow');
+    await app.tap('Cloud sync', 'switch');
+    await app.tap('oz', 'radio');
+    await expect(app.getControl('radio', 'oz')).toBeChecked();
+
+    await page.clock.fastForward('00:40');
+
+    await expect(page.getByRole('alert')).toContainText('Cloud storage unavailable');
+  });
+
+  test('a working cloud shows the last sync time', async ({ app }) => {
+    await app.open('/settings');
+    await app.tap('Cloud sync', 'switch');
+    await expect(app.getText(/^On · Last synced \d/)).toBeVisible();
+  });
+});

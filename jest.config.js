@@ -15,6 +15,7 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/phone', '<rootDir>/src'],
+    moduleNameMapper: { '\\.svg$': '<rootDir>/test/fakes/svgIcon.js' },
     transformIgnorePatterns,
   };
 }

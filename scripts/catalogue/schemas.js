@@ -132,6 +132,7 @@ export const IngredientSchema = v.strictObject({
   description: Translation,
   flavourTags: createUniqueArraySchema(v.picklist(vocabulary.FLAVOUR_TAGS), 1),
   substituteIds: Ids,
+  sourceIds: v.optional(Ids),
   contains: createUniqueArraySchema(v.picklist(CONTAINS_FLAGS)),
   nutrition: Nutrition,
   gramsPerMl: PositiveNumber,

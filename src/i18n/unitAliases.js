@@ -7,9 +7,10 @@ export const UNIT_ALIASES = {
   qt: ['qt', 'quart', 'quarts'],
   g: ['g', 'gr', 'gram', 'grams'],
   kg: ['kg', 'kilo', 'kilogram', 'kilograms'],
-  tsp: ['tsp', 'tsps', 'teaspoon', 'teaspoons', 'cay kasigi'],
+  // A Turkish çay kaşığı holds about half of the 5 ml meant here, so it is no alias.
+  tsp: ['tsp', 'tsps', 'teaspoon', 'teaspoons', 'tatli kasigi'],
   tbsp: ['tbsp', 'tbsps', 'tablespoon', 'tablespoons', 'yemek kasigi'],
-  dash: ['dash', 'dashes', 'fiske'],
+  dash: ['dash', 'dashes', 'iri damla'],
   pinch: ['pinch', 'pinches', 'tutam'],
   piece: ['pc', 'pcs', 'piece', 'pieces', 'whole', 'adet', 'tane'],
   slice: ['slice', 'slices', 'dilim'],

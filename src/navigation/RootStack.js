@@ -28,6 +28,9 @@ const SHEET_OPTIONS = {
   contentStyle: { backgroundColor: 'transparent' },
 };
 
+// A link to another recipe opens a second screen instead of replacing an unsaved draft.
+const getRecipeId = ({ params }) => params.id;
+
 // Each screen hosts its own dialogs, so that they read its state and appear above a native modal.
 const renderScreenLayout = ({ route, children }) => (
   <ScreenLayout route={route}>
@@ -46,10 +49,10 @@ export const RootStack = memo(function RootStack() {
       <Stack.Screen name="Tabs" component={Tabs} options={{ presentation: 'card' }} />
       <Stack.Screen name="Filters" getComponent={() => FilterSheet} options={SHEET_OPTIONS} />
       <Stack.Screen name="Recipe" getComponent={() => RecipeScreen} />
-      <Stack.Screen name="EditRecipe" getComponent={() => EditRecipeScreen} />
+      <Stack.Screen name="EditRecipe" getId={getRecipeId} getComponent={() => EditRecipeScreen} />
       <Stack.Screen name="NewRecipe" getComponent={() => NewRecipeScreen} />
-      <Stack.Screen name="Cook" getComponent={() => CookScreen} />
-      <Stack.Screen name="Note" getComponent={() => NoteScreen} />
+      <Stack.Screen name="Cook" getId={getRecipeId} getComponent={() => CookScreen} />
+      <Stack.Screen name="Note" getId={getRecipeId} getComponent={() => NoteScreen} />
       <Stack.Screen name="Ingredient" getComponent={() => IngredientScreen} />
       <Stack.Screen name="Homemade" getComponent={() => HomemadeScreen} />
       <Stack.Screen name="BuyNext" getComponent={() => BuyNextScreen} />

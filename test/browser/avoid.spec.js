@@ -74,6 +74,21 @@ test('a drink whose avoided ingredient has a substitute shows that swap', async 
   await expect(app.getLine('Milk')).toContainText(/You avoid this: use (oat|soya) milk/);
 });
 
+test('avoiding a fruit also hides the drinks that need its juice', async ({ app }) => {
+  await app.open('/', { avoidedIngredients: [{ ingredientId: 'pineapple' }] });
+  await app.searchFor('cinderella');
+  await expect(app.getText('1 drink is hidden by what you avoid')).toBeVisible();
+});
+
+test('switching Pregnancy off keeps imitation spirits avoided', async ({ app }) => {
+  await app.open('/settings/avoid', { avoidedFlags: [{ flag: 'trace-alcohol' }] });
+  await app.tap('Pregnancy', 'switch');
+  await app.tap('Pregnancy', 'switch');
+
+  await expect(app.getControl('checkbox', 'Caffeine')).not.toBeChecked();
+  await expect(app.getControl('switch', 'No imitation spirits')).toBeChecked();
+});
+
 test('an avoided garnish says to leave it out', async ({ app }) => {
   await app.open('/recipe/virgin-mojito', {
     avoidedIngredients: [{ ingredientId: 'lime' }],

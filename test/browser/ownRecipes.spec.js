@@ -1,7 +1,11 @@
+import { createLine, createOwnRecipe } from '../fixtures/builders.js';
 import { toBarRecords } from './support/AppDriver.js';
 import { listClippedTexts } from './support/layoutChecks.js';
-import { createMlLine, createOwnRecipe } from './support/ownRecipe.js';
 import { expect, test } from './support/test.js';
+
+const HOUSE_COOLER = createOwnRecipe('own-1', [createLine('apple-juice', 100, 'ml')], {
+  name: 'House Cooler',
+});
 
 test.describe(() => {
   test.use({ locale: 'tr-TR' });
@@ -68,7 +72,7 @@ test('a copy can be renamed and reordered', async ({ app }) => {
 });
 
 test('Undo brings a deleted recipe back', async ({ app }) => {
-  await app.open('/', { ownRecipes: [createOwnRecipe()] });
+  await app.open('/', { ownRecipes: [HOUSE_COOLER] });
   await app.searchFor('house');
   await app.getCard('House Cooler').click();
   await app.tap('More actions');
@@ -105,7 +109,7 @@ for (const [description, text] of [
     page,
   }) => {
     await page.setViewportSize({ width: 320, height: 640 });
-    await app.open('/recipe/own-1/adapt', { ownRecipes: [createOwnRecipe()] });
+    await app.open('/recipe/own-1/adapt', { ownRecipes: [HOUSE_COOLER] });
     await app.fillField('Name', text);
     await app.tap('Save');
     await app.tap('Edit note');
@@ -133,9 +137,9 @@ test('a name over 80 characters is refused and kept', async ({ app }) => {
 });
 
 test('a 31st line and a 31st step are refused', async ({ app }) => {
-  const ingredients = Array(30).fill(createMlLine('apple-juice', 10));
+  const ingredients = Array(30).fill(createLine('apple-juice', 10, 'ml'));
   await app.open('/recipe/own-1/adapt', {
-    ownRecipes: [createOwnRecipe({ ingredients, steps: Array(30).fill('Stir.') })],
+    ownRecipes: [{ ...HOUSE_COOLER, ingredients, steps: Array(30).fill('Stir.') }],
   });
 
   await app.tap('Add ingredient');
@@ -146,9 +150,10 @@ test('a 31st line and a 31st step are refused', async ({ app }) => {
 });
 
 test('a 1,001st own recipe is refused and kept in the editor', async ({ app }) => {
-  const ownRecipes = Array.from({ length: 1000 }, (_, index) =>
-    createOwnRecipe({ id: `own-${index}` }),
-  );
+  const ownRecipes = Array.from({ length: 1000 }, (_, index) => ({
+    ...HOUSE_COOLER,
+    id: `own-${index}`,
+  }));
   await app.open('/new-recipe?from=ayran', { ownRecipes });
   await app.fillField('Name', 'One too many');
   await app.tap('Save');

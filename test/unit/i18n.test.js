@@ -18,7 +18,7 @@ import { KIND_NAMES } from '../../src/domain/records/kinds.js';
 import { TASTES } from '../../src/domain/taste.js';
 import en from '../../src/i18n/en.json';
 import tr from '../../src/i18n/tr.json';
-import { createFormat } from '../fixtures/builders.js';
+import { createFormat } from '../fixtures/format.js';
 
 const PLURAL_SUFFIX_PATTERN = /_(one|other)$/;
 const DISPLAYED_UNITS = [...DISPLAY_UNITS, ...UNIT_LABELS, 'litre', 'qt', 'kg'];

@@ -55,6 +55,10 @@ function checkSubstitutes(ingredient, ingredientsById) {
   });
 }
 
+function checkSources({ sourceIds = [] }, ingredientsById) {
+  return sourceIds.filter((id) => !ingredientsById.has(id)).map((id) => `unknown source "${id}"`);
+}
+
 function checkFlags(ingredient, ingredientsById) {
   const homemadeLines = ingredient.homemade?.ingredients ?? [];
   const expectedFlags = new Set(
@@ -84,6 +88,7 @@ export function checkIngredient(ingredient, ingredientsById) {
   return [
     ...checkExclusion(ingredient),
     ...checkSubstitutes(ingredient, ingredientsById),
+    ...checkSources(ingredient, ingredientsById),
     ...checkFlags(ingredient, ingredientsById),
     ...checkHomemade(ingredient, ingredientsById),
     ...checkAddLast(ingredient),

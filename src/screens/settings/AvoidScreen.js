@@ -9,7 +9,7 @@ import { Screen, ScrollColumn } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { SwitchRow } from '../../components/SwitchRow.js';
 import { ANIMAL_FLAG, AVOID_PRESETS, CAUTION_FLAGS } from '../../constants/flags.js';
-import { listAvoidableAllergens } from '../../domain/avoid.js';
+import { listAvoidableAllergens, listRemovableFlags } from '../../domain/avoid.js';
 import { capitalise, joinFlags } from '../../domain/lineText.js';
 import { useActions, useUserState } from '../../hooks/useApp.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -47,7 +47,7 @@ export function AvoidScreen() {
               title={t(`avoidPresets.${preset}`)}
               subtitle={capitalise(joinFlags(flags, t), language)}
               isOn={flags.every((flag) => avoidedFlags.has(flag))}
-              onChange={(isOn) => setFlagsAvoided(flags, isOn)}
+              onChange={(isOn) => setFlagsAvoided(isOn ? flags : listRemovableFlags(flags), isOn)}
             />
           ))}
         </RowGroup>
@@ -63,6 +63,7 @@ export function AvoidScreen() {
         />
         <IngredientChips
           title={t('avoid.ingredients')}
+          hint={t('avoid.ingredientsHint')}
           ingredientIds={[...avoidedIngredientIds]}
           onToggle={setIngredientAvoided}
         />

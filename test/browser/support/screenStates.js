@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
+import { createLine, createOwnRecipe } from '../../fixtures/builders.js';
 import { toBarRecords } from './AppDriver.js';
-import { createMlLine, createOwnRecipe } from './ownRecipe.js';
 
 const FULL_RECORDS = {
   bar: toBarRecords(['lemon', 'sugar', 'mint', 'soda-water', 'almond-milk', 'black-tea']),
@@ -11,7 +11,7 @@ const FULL_RECORDS = {
   adaptations: [
     {
       recipeId: 'virgin-mojito',
-      ingredients: [createMlLine('lime-juice', 40), createMlLine('simple-syrup', 10)],
+      ingredients: [createLine('lime-juice', 40, 'ml'), createLine('simple-syrup', 10, 'ml')],
       steps: ['Stir.'],
     },
   ],
@@ -19,7 +19,7 @@ const FULL_RECORDS = {
   avoidedFlags: [{ flag: 'quinine' }],
   partyItems: [{ recipeId: 'masala-chai', glasses: 200 }],
   ownIngredients: [{ id: 'own-paste', name: 'Menengiç', category: 'pantry', contains: [] }],
-  ownRecipes: [createOwnRecipe()],
+  ownRecipes: [createOwnRecipe('own-1', [createLine('apple-juice', 100, 'ml')])],
 };
 
 const BACKUP_FILE = 'test/fixtures/format-1/backup.json';

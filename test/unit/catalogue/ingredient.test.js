@@ -22,6 +22,7 @@ function createHomemade(ingredientId) {
 
 test.each([
   ['unknown substitute "lime"', ({ lemon }) => lemon.substituteIds.push('lime')],
+  ['unknown source "lime"', ({ lemon }) => (lemon.sourceIds = ['lime'])],
   ['lists itself as a substitute', ({ lemon }) => lemon.substituteIds.push('lemon')],
   ['contains lacks the flag "caffeine"', ({ lemon }) => (lemon.nutrition.caffeineMg = 9)],
   ['carbonated requires addLast', ({ lemon }) => (lemon.carbonated = true)],

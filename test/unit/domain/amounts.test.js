@@ -4,7 +4,8 @@ import { UNIT_LABELS } from '../../../src/constants/units.js';
 import { formatAmount, formatVolume, roundMl, roundOz } from '../../../src/domain/formatAmount.js';
 import { scaleLine } from '../../../src/domain/lines.js';
 import { parseAmount } from '../../../src/domain/parseAmount.js';
-import { createFormat, createIngredient, createLine } from '../../fixtures/builders.js';
+import { createIngredient, createLine } from '../../fixtures/builders.js';
+import { createFormat } from '../../fixtures/format.js';
 import { assertProperty } from '../../fixtures/scenarios.js';
 
 const SALT = createIngredient('salt', { gramsPerUnit: { pinch: 0.4 } });
@@ -141,7 +142,7 @@ describe('parseAmount', () => {
   });
 
   test.each([
-    ['2 ÇAY KAŞIĞI', 'ml', 2, 'tsp'],
+    ['2 TATLI KAŞIĞI', 'ml', 2, 'tsp'],
     ['3 DİLİM', 'ml', 3, 'slice'],
     ['0,5 kg', 'g', 500, 'g'],
     ['3 tane', 'g', 3, 'piece'],

@@ -18,13 +18,8 @@ import {
 } from '../../../src/domain/draftLine.js';
 import { RECORD_KINDS } from '../../../src/domain/records/kinds.js';
 import { canAdjustTaste, setTasteLevel } from '../../../src/domain/taste.js';
-import {
-  createFormat,
-  createGarnish,
-  createLine,
-  createRecipe,
-  listIds,
-} from '../../fixtures/builders.js';
+import { createGarnish, createLine, createRecipe, listIds } from '../../fixtures/builders.js';
+import { createFormat } from '../../fixtures/format.js';
 import { assertProperty } from '../../fixtures/scenarios.js';
 
 const ingredientsById = indexById(catalogue.ingredients);

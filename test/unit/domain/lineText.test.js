@@ -7,12 +7,12 @@ import {
 } from '../../../src/domain/lineText.js';
 import { selectMatch } from '../../../src/store/selectors.js';
 import {
-  createFormat,
   createGarnish,
   createLine,
   createOwnIngredient,
   createState,
 } from '../../fixtures/builders.js';
+import { createFormat } from '../../fixtures/format.js';
 import { ingredients } from '../../fixtures/ingredients.js';
 
 const format = createFormat();

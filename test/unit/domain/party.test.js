@@ -1,12 +1,7 @@
 import { describeAmount } from '../../../src/domain/lineText.js';
 import { selectPartyPlan } from '../../../src/store/selectors.js';
-import {
-  createFormat,
-  createGarnish,
-  createLine,
-  createRecipe,
-  createState,
-} from '../../fixtures/builders.js';
+import { createGarnish, createLine, createRecipe, createState } from '../../fixtures/builders.js';
+import { createFormat } from '../../fixtures/format.js';
 import { ingredients } from '../../fixtures/ingredients.js';
 
 const recipes = [

@@ -12,12 +12,12 @@ import {
 } from '../../../src/store/selectors.js';
 import {
   createAdaptation,
-  createFormat,
   createGarnish,
   createLine,
   createRecipe,
   createState,
 } from '../../fixtures/builders.js';
+import { createFormat } from '../../fixtures/format.js';
 import { ingredients } from '../../fixtures/ingredients.js';
 
 const format = createFormat();

@@ -52,6 +52,20 @@ export const STYLE_COLORS = {
   fizzy: '#D6CBF7',
 };
 
+export const TEXT_COLOR_ROLES = [
+  'onSurface',
+  'onSurfaceVariant',
+  'primary',
+  'onPrimary',
+  'onPrimaryContainer',
+  'tertiary',
+  'onTertiaryContainer',
+  'error',
+  'onError',
+  'onErrorContainer',
+  'onPill',
+];
+
 export const TYPE_SCALE = {
   displaySmall: { fontSize: 34, lineHeight: 42, fontWeight: '600', letterSpacing: -0.5 },
   headlineMedium: { fontSize: 28, lineHeight: 32, fontWeight: '700', letterSpacing: -0.5 },

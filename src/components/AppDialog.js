@@ -1,16 +1,24 @@
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { Dialog, Modal } from 'react-native-paper';
 
+import { GUTTER } from '../constants/layout.js';
+import { useKeyboardDismissal } from '../hooks/useKeyboardDismissal.js';
+import { useLayout } from '../hooks/useLayout.js';
 import { useLocale } from '../hooks/useLocale.js';
 import { createThemedStyles } from '../hooks/useTheme.js';
 import { Heading } from './AppText.js';
 import { IconButton } from './Button.js';
 import { Overlay } from './Overlay';
 
+const MAX_WIDTH = 480;
+
 /** The frame of every dialog; mount it to open it. With `isTall`, it fills the height, for a list. */
 export function AppDialog({ title, onDismiss, actions, isTall, children }) {
   const styles = useStyles();
   const { t } = useLocale();
+  // On iOS, Paper splits a surface into two views, which breaks `maxWidth` and `flex`.
+  const width = Math.min(MAX_WIDTH, useLayout().width - 2 * GUTTER);
+  useKeyboardDismissal();
   return (
     <Overlay label={title} onDismiss={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -20,7 +28,7 @@ export function AppDialog({ title, onDismiss, actions, isTall, children }) {
             onDismiss={onDismiss}
             overlayAccessibilityLabel={t('common.dismissDialog')}
             style={styles.wrapper}
-            contentContainerStyle={[styles.card, isTall && styles.tallCard]}
+            contentContainerStyle={[styles.card, isTall && styles.tallCard, { width }]}
           >
             <View style={styles.titleRow}>
               <Heading variant="titleLarge" style={styles.title}>
@@ -43,13 +51,14 @@ export function AppDialog({ title, onDismiss, actions, isTall, children }) {
   );
 }
 
-export function DialogBody({ children }) {
+export function DialogBody({ isPadded = true, children }) {
   const styles = useStyles();
   return (
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.body}
+      style={styles.scroller}
+      contentContainerStyle={isPadded && styles.body}
     >
       {children}
     </ScrollView>
@@ -58,19 +67,18 @@ export function DialogBody({ children }) {
 
 const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
-  wrapper: { padding: 16 },
+  wrapper: { padding: GUTTER },
   card: {
     alignSelf: 'center',
     justifyContent: 'flex-start',
     flexShrink: 1,
-    width: '100%',
-    maxWidth: 480,
+
     maxHeight: '100%',
     paddingBottom: 12,
     borderRadius: 24,
     backgroundColor: colors.surface,
   },
-  tallCard: { flex: 1, maxHeight: 720 },
+  tallCard: { height: 720 },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'flex-start',
@@ -80,6 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: 4,
   },
   title: { flex: 1, paddingVertical: 8 },
+  scroller: { flexGrow: 0 },
   body: { gap: 14, paddingHorizontal: 20, paddingTop: 2, paddingBottom: 10 },
   actions: { flexGrow: 0, paddingHorizontal: 20, paddingTop: 8, paddingBottom: 8 },
   actionRow: {

@@ -1,17 +1,18 @@
 import { StyleSheet, Text } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
-import { useTheme } from '../hooks/useTheme.js';
-import { TYPE_SCALE } from '../theme.js';
+import { createThemedStyles } from '../hooks/useTheme.js';
+import { TEXT_COLOR_ROLES, TYPE_SCALE } from '../theme.js';
 
 const typeStyles = StyleSheet.create(TYPE_SCALE);
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(TEXT_COLOR_ROLES.map((role) => [role, { color: colors[role] }])),
+);
 
-/** `variant` names a type role and `color` a theme colour. */
+/** `variant` names a type role and `color` one of TEXT_COLOR_ROLES. */
 export function AppText({ variant = 'bodyMedium', color = 'onSurface', style, ...props }) {
-  const { colors } = useTheme();
-  return (
-    <Text style={[styles.text, typeStyles[variant], { color: colors[color] }, style]} {...props} />
-  );
+  const colorStyles = useColorStyles();
+  return <Text style={[styles.text, typeStyles[variant], colorStyles[color], style]} {...props} />;
 }
 
 export function Heading({ level = 2, variant = 'titleMedium', ...props }) {

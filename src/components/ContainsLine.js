@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ALLERGEN_FLAGS } from '../constants/flags.js';
@@ -55,7 +55,7 @@ function ContentsDialog({ lines, onDismiss }) {
 }
 
 /** The "Contains" line of resolved `lines`. A tap explains each entry. */
-export function ContainsLine({ lines }) {
+export const ContainsLine = memo(function ContainsLine({ lines }) {
   const locale = useLocale();
   const [isExplaining, setIsExplaining] = useState(false);
   return (
@@ -67,7 +67,7 @@ export function ContainsLine({ lines }) {
       {isExplaining && <ContentsDialog lines={lines} onDismiss={() => setIsExplaining(false)} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: TOUCH_TARGET },

@@ -1,10 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListCell } from './ListCell';
 
 // Filtering replaces the data, and anchoring to an old row would scroll the new results away.
 const NO_SCROLL_ANCHORING = { disabled: true };
+
+// Rows beyond the window are redrawn on each keystroke too, so a list at its top draws almost none.
+const DRAW_DISTANCE_AT_TOP = 10;
+const DRAW_DISTANCE_SCROLLED = 300;
 
 /** Splits `items` into rows of `columnCount`. */
 export function splitIntoRows(items, columnCount) {
@@ -28,8 +33,11 @@ export function GridRow({ items, columnCount, renderCell, style }) {
 
 /** FlashList with the settings that every long list here shares. */
 export function RecyclingList(props) {
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <FlashList
+      drawDistance={isScrolled ? DRAW_DISTANCE_SCROLLED : DRAW_DISTANCE_AT_TOP}
+      onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
       CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { createContext, memo, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { findPreparableOption } from '../domain/homemade.js';
+import { scaleLine } from '../domain/lines.js';
 import {
   describeAddedFlags,
   describeAmount,
@@ -13,6 +15,7 @@ import { useLayout } from '../hooks/useLayout.js';
 import { useFormat } from '../hooks/useLocale.js';
 import { selectMatch, selectPreparableIds, selectShoppingIds } from '../store/selectors.js';
 import { AppText } from './AppText.js';
+import { DeferredTail } from './Deferred.js';
 import { Icon } from './Icon.js';
 import { IngredientThumbnail } from './Pictures.js';
 import { Row, RowGroup } from './Row.js';
@@ -54,8 +57,19 @@ function LineNote({ icon, color, text }) {
   );
 }
 
+// A context, so that changing the servings redraws the amounts and not their rows.
+const ScaleContext = createContext(1);
+
+function LineAmount({ line, usesLargeUnits, ...textProps }) {
+  const format = useFormat();
+  const scaledLine = scaleLine(line, useContext(ScaleContext));
+  return (
+    <AppText {...textProps}>{describeAmount(scaledLine, { ...format, usesLargeUnits })}</AppText>
+  );
+}
+
 /** Shows a resolved line. It opens its ingredient, except with `isLarge`, the Cook Mode form. */
-function LineRow({ line, isLarge, isInset = true, usesLargeUnits }) {
+const LineRow = memo(function LineRow({ line, isLarge, isInset = true, usesLargeUnits }) {
   const navigation = useNavigation();
   const format = useFormat();
   const { t, language } = format;
@@ -72,9 +86,12 @@ function LineRow({ line, isLarge, isInset = true, usesLargeUnits }) {
     showsStock && t(getStockTextKey(line, isOnShoppingList)),
   ];
   const amount = (
-    <AppText variant={isLarge ? 'titleLarge' : 'labelLarge'} style={isSideBySide && styles.amount}>
-      {describeAmount(line, { ...format, usesLargeUnits })}
-    </AppText>
+    <LineAmount
+      line={line}
+      usesLargeUnits={usesLargeUnits}
+      variant={isLarge ? 'titleLarge' : 'labelLarge'}
+      style={isSideBySide && styles.amount}
+    />
   );
   const openIngredient = () =>
     preparableIngredient
@@ -108,14 +125,23 @@ function LineRow({ line, isLarge, isInset = true, usesLargeUnits }) {
       {!isSideBySide && amount}
     </Row>
   );
-}
+});
 
-export function LineList({ lines, label, style, ...rowProps }) {
+/** Rows after the first `initialCount` mount once the screen has painted. */
+export function LineList({
+  lines,
+  label,
+  scale = 1,
+  initialCount = lines.length,
+  style,
+  ...rowProps
+}) {
+  const rows = lines.map((line, index) => <LineRow key={index} line={line} {...rowProps} />);
   return (
     <RowGroup role="group" aria-label={label} style={style}>
-      {lines.map((line, index) => (
-        <LineRow key={index} line={line} {...rowProps} />
-      ))}
+      <ScaleContext value={scale}>
+        <DeferredTail items={rows} initialCount={initialCount} />
+      </ScaleContext>
     </RowGroup>
   );
 }

@@ -1,6 +1,6 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppDialog } from './AppDialog.js';
+import { AppDialog, DialogBody } from './AppDialog.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
@@ -9,7 +9,7 @@ import { Touchable } from './Touchable.js';
 export function MenuDialog({ title, items, onDismiss }) {
   return (
     <AppDialog title={title} onDismiss={onDismiss}>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <DialogBody isPadded={false}>
         {items.filter(Boolean).map(({ label, icon, color, onPress, ...props }) => (
           <Touchable
             key={label}
@@ -26,7 +26,7 @@ export function MenuDialog({ title, items, onDismiss }) {
             </AppText>
           </Touchable>
         ))}
-      </ScrollView>
+      </DialogBody>
     </AppDialog>
   );
 }

@@ -2,32 +2,30 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { TOUCH_TARGET } from '../constants/layout.js';
-import { useAnnouncement } from '../hooks/useAnnouncement.js';
+import { useAlertAnnouncement } from '../hooks/useAnnouncement.js';
 import { useViewState } from '../hooks/useApp.js';
+import { useKeyboardDismissal } from '../hooks/useKeyboardDismissal.js';
 import { useLocale } from '../hooks/useLocale.js';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 10_000;
 
-/** Shows the view store's `message` above the tab bar or a screen's main button. */
-export function MessageBar() {
+function Message({ textKey, values, action }) {
   const { t } = useLocale();
-  const message = useViewState((view) => view.message);
   const dismissMessage = useViewState((view) => view.dismissMessage);
-  const text = message && t(message.textKey, message.values);
-  useAnnouncement(text);
-  if (!message) return null;
-
-  const action = message.action && {
-    label: t(message.action.labelKey),
-    onPress: message.action.onPress,
-    contentStyle: styles.action,
-  };
+  const text = t(textKey, values);
+  useAlertAnnouncement(text);
+  useKeyboardDismissal();
   return (
     <Snackbar
-      key={message.shownAtMs}
       visible
-      action={action}
+      action={
+        action && {
+          label: t(action.labelKey),
+          onPress: action.onPress,
+          contentStyle: styles.action,
+        }
+      }
       duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
       onDismiss={dismissMessage}
       wrapperStyle={styles.wrapper}
@@ -36,6 +34,12 @@ export function MessageBar() {
       {text}
     </Snackbar>
   );
+}
+
+/** Shows the view store's `message` above the tab bar or a screen's main button. */
+export function MessageBar() {
+  const message = useViewState((view) => view.message);
+  return message && <Message key={message.shownAtMs} {...message} />;
 }
 
 const styles = StyleSheet.create({

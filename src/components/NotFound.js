@@ -16,7 +16,7 @@ export function NotFound() {
         <EmptyState icon="search" title={t('notFound.title')} text={t('notFound.text')}>
           <Button
             label={t('common.backToDiscover')}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Discover' })}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Discover' }, { pop: true })}
           />
         </EmptyState>
       </ScrollColumn>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { CARD_RADIUS } from '../constants/layout.js';
-import { useAnnouncement } from '../hooks/useAnnouncement.js';
+import { useAlertAnnouncement } from '../hooks/useAnnouncement.js';
 import { createThemedStyles } from '../hooks/useTheme.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
@@ -18,10 +18,10 @@ export function Notice({ tone = 'info', icon, text, actions = [], style }) {
   const styles = useStyles();
   const isWarning = tone === 'warning';
   const color = CONTENT_COLORS[tone];
-  useAnnouncement(isWarning ? text : null, null);
+  useAlertAnnouncement(isWarning && text);
   return (
     <View style={[styles.notice, styles[tone], style]}>
-      <View role={isWarning ? 'alert' : undefined} aria-live="polite" style={styles.message}>
+      <View role={isWarning ? 'alert' : 'status'} style={styles.message}>
         <Icon name={icon ?? (isWarning ? 'alert' : 'info')} size={20} color={color} />
         <AppText color={color}>{text}</AppText>
       </View>

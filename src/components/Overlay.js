@@ -2,6 +2,8 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { StateScope } from './StateScope.js';
+
 const SetOverlayCountContext = createContext(null);
 
 /** Draws the overlays of a screen above it, and meanwhile hides the screen from screen readers. */
@@ -25,7 +27,11 @@ export function Overlay({ children }) {
     setOverlayCount((count) => count + 1);
     return () => setOverlayCount((count) => count - 1);
   }, [setOverlayCount]);
-  return <Portal>{children}</Portal>;
+  return (
+    <Portal>
+      <StateScope>{children}</StateScope>
+    </Portal>
+  );
 }
 
 const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -15,19 +15,26 @@ import { Icon } from './Icon.js';
 import { RecipePicture } from './Pictures.js';
 import { Touchable } from './Touchable.js';
 
+const HeartIcon = memo(function HeartIcon({ name }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.heart}>
+      <Icon name={name} size={20} color={name === 'heart' ? 'primary' : 'onSurface'} />
+    </View>
+  );
+});
+
 function CardHeart({ recipeId, name }) {
   const styles = useStyles();
   const { t } = useLocale();
   const { icon, ...toggleProps } = useFavouriteToggle(recipeId);
   return (
     <Touchable
-      aria-label={t('card.favourite', { name })}
+      aria-label={`${t('recipe.favourite')}: ${name}`}
       style={styles.heartTarget}
       {...toggleProps}
     >
-      <View style={styles.heart}>
-        <Icon name={icon} size={20} color={toggleProps['aria-checked'] ? 'primary' : 'onSurface'} />
-      </View>
+      <HeartIcon name={icon} />
     </Touchable>
   );
 }
@@ -45,7 +52,7 @@ export const RecipeCard = memo(function RecipeCard({ recipe }) {
   const statusColor = status === 'avoided' ? 'error' : 'onSurfaceVariant';
 
   return (
-    <View style={styles.cell}>
+    <>
       <Touchable
         aria-label={spokenParts.filter(Boolean).join(', ')}
         style={[styles.card, status === 'makeable' && styles.makeableCard]}
@@ -75,12 +82,11 @@ export const RecipeCard = memo(function RecipeCard({ recipe }) {
       <View style={[styles.picture, styles.heartLayer]}>
         <CardHeart recipeId={recipe.id} name={name} />
       </View>
-    </View>
+    </>
   );
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  cell: { flexGrow: 1 },
   card: {
     flexGrow: 1,
     borderRadius: CARD_RADIUS,

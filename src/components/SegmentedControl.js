@@ -7,7 +7,15 @@ import { AppText } from './AppText.js';
 import { getSpaceKeyProps } from './Touchable.js';
 
 /** Built on Paper's ripple because Paper's SegmentedButtons exposes no checked state. */
-export function SegmentedControl({ label, values, selectedValue, getLabel, onChange, style }) {
+export function SegmentedControl({
+  label,
+  values,
+  selectedValue,
+  getLabel,
+  onChange,
+  isFullWidth,
+  style,
+}) {
   const styles = useStyles();
   const selectedColor = useTheme().dark ? 'onPrimaryContainer' : 'primary';
   return (
@@ -22,7 +30,7 @@ export function SegmentedControl({ label, values, selectedValue, getLabel, onCha
             role="radio"
             aria-checked={isSelected}
             onPress={handlePress}
-            style={styles.target}
+            style={[styles.target, isFullWidth && styles.growingTarget]}
             {...getSpaceKeyProps('radio', handlePress)}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
@@ -50,15 +58,16 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceVariant,
   },
   target: {
-    flexGrow: 1,
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     maxWidth: '100%',
     padding: 3,
     borderRadius: PILL_RADIUS,
   },
+  // On phones, a growing child stretches a content-sized parent, so growth is opt-in.
+  growingTarget: { flexGrow: 1 },
   segment: {
-    flexGrow: 1,
+    minHeight: TOUCH_TARGET - 6,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 11,

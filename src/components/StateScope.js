@@ -1,10 +1,10 @@
 import { useLayoutEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { createStore, useStore } from 'zustand';
 
 import { ScopedStoreContext, useApp } from '../hooks/useApp.js';
+import { useCachedTranslation } from '../hooks/useCachedTranslation.js';
 import { LocaleContext } from '../hooks/useLocale.js';
 import { useReducedMotion } from '../hooks/useReducedMotion.js';
 import { ThemeContext } from '../hooks/useTheme.js';
@@ -14,8 +14,9 @@ import { THEMES } from '../theme.js';
 /**
  * Provides user state, language and theme from a copy of the store that follows the original only
  * while `isActive`. A hidden screen therefore does no work, and catches up once when it is shown.
+ * Scopes must not nest: a change in an outer provider re-renders the consumers of an inner one.
  */
-export function StateScope({ isActive, children }) {
+export function StateScope({ isActive = true, children }) {
   const app = useApp();
   const [store] = useState(() => createStore(app.getState));
 
@@ -26,9 +27,7 @@ export function StateScope({ isActive, children }) {
     return app.userStore.subscribe(copyState);
   }, [app, store, isActive]);
 
-  const language = useStore(store, selectLanguage);
-  const { t } = useTranslation(undefined, { i18n: app.i18n, lng: language });
-  const locale = useMemo(() => ({ t, language }), [t, language]);
+  const locale = useCachedTranslation(useStore(store, selectLanguage));
 
   const appearance = useStore(store, (state) => state.settings.appearance);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';

@@ -70,5 +70,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: PILL_RADIUS,
     backgroundColor: colors.surfaceVariant,
   },
-  value: { flexGrow: 1, textAlign: 'center' },
+  value: { textAlign: 'center' },
 }));

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { TOUCH_TARGET } from '../constants/layout.js';
-import { useAnnouncement } from '../hooks/useAnnouncement.js';
+import { useAlertAnnouncement } from '../hooks/useAnnouncement.js';
 import { createThemedStyles, useTheme } from '../hooks/useTheme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
@@ -69,10 +69,10 @@ export function FramedInput({
 
 export function FieldError({ message }) {
   const styles = useStyles();
-  useAnnouncement(message, null);
+  useAlertAnnouncement(message);
   if (!message) return null;
   return (
-    <View role="alert" aria-live="assertive" style={styles.error}>
+    <View role="alert" style={styles.error}>
       <Icon name="alert" size={16} color="error" />
       <AppText variant="bodySmall" color="error">
         {message}

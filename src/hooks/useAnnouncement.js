@@ -1,13 +1,19 @@
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Announces `text` when it differs from `initialText` or changes. iOS has no live regions. */
-export function useAnnouncement(text, initialText = text) {
-  const announcedTextRef = useRef(initialText);
+/** Announces each change of `text` on iOS, which has no live regions. */
+export function useAnnouncement(text) {
+  const previousTextRef = useRef(text);
   useEffect(() => {
-    if (Platform.OS === 'ios' && text && text !== announcedTextRef.current) {
+    if (Platform.OS === 'ios' && text !== previousTextRef.current)
       AccessibilityInfo.announceForAccessibility(text);
-    }
-    announcedTextRef.current = text;
+    previousTextRef.current = text;
+  }, [text]);
+}
+
+/** Announces `text` when it appears. Only browsers do that for the alert role. */
+export function useAlertAnnouncement(text) {
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
 }

@@ -16,7 +16,7 @@ import { PartyScreen } from '../screens/party/PartyScreen.js';
 import { NoteScreen } from '../screens/recipe/NoteScreen.js';
 import { RecipeScreen } from '../screens/recipe/RecipeScreen.js';
 import { AvoidScreen } from '../screens/settings/AvoidScreen.js';
-import { PUSHED_PRESENTATION } from './ScreenFrame';
+import { PUSHED_PRESENTATION, ScreenFrame } from './ScreenFrame';
 import { ScreenLayout } from './ScreenLayout.js';
 import { Tabs } from './Tabs.js';
 
@@ -31,11 +31,18 @@ const SHEET_OPTIONS = {
 // A link to another recipe opens a second screen instead of replacing an unsaved draft.
 const getRecipeId = ({ params }) => params.id;
 
-// Each screen hosts its own dialogs, so that they read its state and appear above a native modal.
+// Each screen hosts its own dialogs, so that they appear above a native modal.
 const renderScreenLayout = ({ route, children }) => (
-  <ScreenLayout route={route}>
-    <OverlayHost>{children}</OverlayHost>
-  </ScreenLayout>
+  <OverlayHost>
+    <ScreenLayout route={route}>{children}</ScreenLayout>
+  </OverlayHost>
+);
+
+// Each tab has a ScreenLayout of its own.
+const renderTabsLayout = ({ route, children }) => (
+  <OverlayHost>
+    <ScreenFrame route={route}>{children}</ScreenFrame>
+  </OverlayHost>
 );
 
 // With inline requires, `getComponent` defers loading a screen's modules until it first opens.
@@ -46,7 +53,12 @@ export const RootStack = memo(function RootStack() {
       screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false, presentation: PUSHED_PRESENTATION, animation }}
     >
-      <Stack.Screen name="Tabs" component={Tabs} options={{ presentation: 'card' }} />
+      <Stack.Screen
+        name="Tabs"
+        component={Tabs}
+        layout={renderTabsLayout}
+        options={{ presentation: 'card' }}
+      />
       <Stack.Screen name="Filters" getComponent={() => FilterSheet} options={SHEET_OPTIONS} />
       <Stack.Screen name="Recipe" getComponent={() => RecipeScreen} />
       <Stack.Screen name="EditRecipe" getId={getRecipeId} getComponent={() => EditRecipeScreen} />

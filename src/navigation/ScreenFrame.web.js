@@ -47,6 +47,7 @@ export function ScreenFrame({ route, children }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, outlineStyle: 'none' },
-  hidden: { visibility: 'hidden' },
+  frame: { flex: 1, contain: 'strict', outlineStyle: 'none' },
+  // This keeps the layout and the scroll position, while the browser skips all work on the screen.
+  hidden: { contentVisibility: 'hidden' },
 });

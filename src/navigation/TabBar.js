@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '../components/AppText.js';
 import { Icon } from '../components/Icon.js';
@@ -14,6 +14,9 @@ const TAB_ICONS = {
   Tips: 'tips',
   Settings: 'settings',
 };
+
+// iOS has no trait for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 // Five labels share one row, so like the system's tab bars they grow only a little.
 const MAX_LABEL_SCALE = 1.15;
@@ -42,7 +45,7 @@ export function TabBar({ state, navigation, insets }) {
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={label}

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { StateScope } from '../components/StateScope.js';
 import { BarScreen } from '../screens/bar/BarScreen.js';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen.js';
 import { IngredientsScreen } from '../screens/ingredients/IngredientsScreen.js';
@@ -10,7 +11,11 @@ import { TabBar } from './TabBar.js';
 
 const Tab = createBottomTabNavigator();
 
-const renderTabBar = (props) => <TabBar {...props} />;
+const renderTabBar = (props) => (
+  <StateScope>
+    <TabBar {...props} />
+  </StateScope>
+);
 const renderScreenLayout = ({ route, children }) => (
   <ScreenLayout route={route}>{children}</ScreenLayout>
 );

@@ -3,7 +3,7 @@ import { selectLiveRecord } from './selectors.js';
 const DEFAULT_PARTY_GLASSES = 8;
 
 /** Creates the edits that screens make to user records. A `save…` action returns `{ error }`. */
-export function createActions(userStore, viewStore, createId) {
+export function createActions({ userStore, viewStore, backupFiles, createId }) {
   const { saveRecords, deleteRecords, eraseData } = userStore.getState();
   const { showMessage, resetView } = viewStore.getState();
 
@@ -99,6 +99,7 @@ export function createActions(userStore, viewStore, createId) {
     eraseData() {
       eraseData();
       resetView();
+      backupFiles.clearCache();
     },
   };
 }

@@ -19,7 +19,7 @@ export async function createApp({
     viewStore,
     backupFiles,
     i18n: createI18n(),
-    actions: createActions(userStore, viewStore, createId),
+    actions: createActions({ userStore, viewStore, backupFiles, createId }),
 
     /** Returns the state that the functions of selectors.js take. */
     getState: () => ({ ...userStore.getState(), catalogue }),

@@ -41,6 +41,10 @@ export function createViewStore(now) {
         values: { step: dueTimer.stepIndex + 1 },
       });
     },
+    removeFinishedTimers: (recipeId) =>
+      set({
+        timers: get().timers.filter((timer) => timer.recipeId !== recipeId || !timer.isFinished),
+      }),
     removeTimer: (removedTimer) =>
       set({ timers: get().timers.filter((timer) => timer !== removedTimer) }),
   }));

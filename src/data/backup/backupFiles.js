@@ -1,20 +1,26 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { BACKUP_MIME_TYPE, MAX_BACKUP_BYTES } from './backupFormat.js';
 
-// Both operations pass through a file in the cache directory, and delete it afterwards.
+const getExportDirectory = () => new Directory(Paths.cache, 'exports');
+
+function clearCache() {
+  const directory = getExportDirectory();
+  if (directory.exists) directory.delete();
+}
+
 export const backupFiles = {
+  clearCache,
+
+  // An Android app may read the file after the share sheet returns, so it stays until clearCache.
   async share({ fileName, text }) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
-    try {
-      file.write(text);
-      await shareAsync(file.uri, { mimeType: BACKUP_MIME_TYPE, UTI: 'public.json' });
-    } finally {
-      file.delete();
-    }
+    clearCache();
+    const file = new File(getExportDirectory(), fileName);
+    file.create({ intermediates: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType: BACKUP_MIME_TYPE, UTI: 'public.json' });
   },
 
   /** Resolves to `{ text }`, `{ error: 'too-large' }`, or null if the user cancels. */

@@ -6,6 +6,9 @@ import { BACKUP_MIME_TYPE, MAX_BACKUP_BYTES } from './backupFormat.js';
 const REVOKE_DELAY_MS = 60_000;
 
 export const backupFiles = {
+  // A download leaves no copy behind.
+  clearCache() {},
+
   async share({ fileName, text }) {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob([text], { type: BACKUP_MIME_TYPE }));

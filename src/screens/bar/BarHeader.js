@@ -7,7 +7,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog.js';
 import { TabHeader } from '../../components/ScreenHeader.js';
 import { CARD_RADIUS, GUTTER } from '../../constants/layout.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import { useActions, useUserState } from '../../hooks/useApp.js';
+import { useApp, useUserState } from '../../hooks/useApp.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { createThemedStyles } from '../../hooks/useTheme.js';
@@ -15,8 +15,12 @@ import { selectBarIds, selectMatch } from '../../store/selectors.js';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 350;
 
-function CountTile({ count, label }) {
+function CountTile({ selectCount, textKey }) {
   const styles = useStyles();
+  const { t } = useLocale();
+  const count = useUserState(selectCount);
+  const label = t(textKey, { count });
+  useAnnouncement(`${count} ${label}`);
   const isSideBySide = useLayout().textWidth >= MIN_SIDE_BY_SIDE_WIDTH;
   return (
     <View
@@ -36,19 +40,19 @@ function CountTile({ count, label }) {
   );
 }
 
+const selectOwnedCount = (state) => selectBarIds(state).size;
+const selectMakeableCount = (state) => selectMatch(state).makeableIds.size;
+
 export const BarHeader = memo(function BarHeader() {
   const styles = useStyles();
   const { t } = useLocale();
-  const { setInBar } = useActions();
+  const { actions, getState } = useApp();
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
-  const barIds = useUserState(selectBarIds);
-  const makeableCount = useUserState((state) => selectMatch(state).makeableIds.size);
-  const makeableLabel = t('bar.makeableCount', { count: makeableCount });
-  useAnnouncement(`${makeableCount} ${makeableLabel}`);
+  const isBarEmpty = useUserState((state) => selectOwnedCount(state) === 0);
 
   function clearBar() {
     setIsConfirmingClear(false);
-    setInBar([...barIds], false);
+    actions.setInBar([...selectBarIds(getState())], false);
   }
 
   return (
@@ -57,13 +61,13 @@ export const BarHeader = memo(function BarHeader() {
         <Button
           mode="text"
           label={t('bar.clear')}
-          disabled={barIds.size === 0}
+          disabled={isBarEmpty}
           onPress={() => setIsConfirmingClear(true)}
         />
       </TabHeader>
       <View style={styles.tiles}>
-        <CountTile count={barIds.size} label={t('bar.ownedCount', { count: barIds.size })} />
-        <CountTile count={makeableCount} label={makeableLabel} />
+        <CountTile selectCount={selectOwnedCount} textKey="bar.ownedCount" />
+        <CountTile selectCount={selectMakeableCount} textKey="bar.makeableCount" />
       </View>
       {isConfirmingClear && (
         <ConfirmDialog

@@ -83,6 +83,7 @@ export function KitchenBasics() {
         data={splitIntoRows(basicIds, TILES_PER_COLUMN)}
         renderItem={renderColumn}
         initialNumToRender={Math.ceil(width / MIN_COLUMN_WIDTH)}
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         style={styles.list}
         contentContainerStyle={styles.content}

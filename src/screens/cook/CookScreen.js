@@ -14,10 +14,10 @@ import { getRecipeVersion } from '../../domain/book.js';
 import { parseWholeNumber } from '../../domain/draft.js';
 import { resolveServingLines } from '../../domain/lines.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import { useUserState } from '../../hooks/useApp.js';
+import { useUserState, useViewState } from '../../hooks/useApp.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { useScreenAwake } from '../../hooks/useScreenAwake.js';
+import { useScreenAwake } from '../../hooks/useScreenAwake';
 import { selectMatch, selectRecipe } from '../../store/selectors.js';
 import { StepIngredients } from './StepIngredients.js';
 import { StepProgress } from './StepProgress.js';
@@ -33,6 +33,7 @@ function CookMode({ recipe, servings }) {
   const navigation = useNavigation();
   const { isWide, textWidth, height } = useLayout();
   const match = useUserState(selectMatch);
+  const removeFinishedTimers = useViewState((view) => view.removeFinishedTimers);
   const scrollRef = useRef(null);
   const [stepIndex, setStepIndex] = useState(0);
   const lines = useMemo(
@@ -49,6 +50,11 @@ function CookMode({ recipe, servings }) {
   useAnnouncement(
     `${t('cook.progress', { step: stepIndex + 1, total: recipe.steps.length })}. ${stepText}`,
   );
+
+  function finishMixing() {
+    removeFinishedTimers(recipe.id);
+    navigation.popTo('Recipe', { id: recipe.id });
+  }
 
   function goToStep(newIndex) {
     setStepIndex(newIndex);
@@ -96,9 +102,7 @@ function CookMode({ recipe, servings }) {
           trailingIcon={isLastStep ? 'check' : 'forward'}
           label={t(isLastStep ? 'cook.finish' : 'cook.next')}
           style={styles.nextButton}
-          onPress={() =>
-            isLastStep ? navigation.popTo('Recipe', { id: recipe.id }) : goToStep(stepIndex + 1)
-          }
+          onPress={() => (isLastStep ? finishMixing() : goToStep(stepIndex + 1))}
         />
       </ScreenFooter>
     </Screen>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Heading } from '../../components/AppText.js';
 import { IconButton } from '../../components/Button.js';
 import { GUTTER, READABLE_WIDTH } from '../../constants/layout.js';
+import { useKeyboardDismissal } from '../../hooks/useKeyboardDismissal.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { createThemedStyles } from '../../hooks/useTheme.js';
 
@@ -17,6 +18,7 @@ export function BottomSheet({ title, onDismiss, children }) {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
   const [dragOffset] = useState(() => new Animated.Value(0));
+  useKeyboardDismissal();
 
   const dragGesture = useMemo(
     () =>
@@ -77,7 +79,8 @@ export function BottomSheet({ title, onDismiss, children }) {
 const useStyles = createThemedStyles((colors) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
   sheet: {
-    flexShrink: 1,
+    flex: 1,
+    maxHeight: 960,
     alignSelf: 'center',
     width: '100%',
     maxWidth: READABLE_WIDTH,

@@ -16,6 +16,7 @@ import { ResultsBar } from './ResultsBar.js';
 import { SurpriseButton } from './SurpriseButton.js';
 
 const SEGMENTS = ['all', 'favourites'];
+const SEGMENTS_WIDTH = 156;
 
 const StyleChips = memo(function StyleChips() {
   const { t } = useLocale();
@@ -47,16 +48,18 @@ const StyleChips = memo(function StyleChips() {
 
 const SegmentSwitch = memo(function SegmentSwitch() {
   const { t } = useLocale();
+  const { fontScale } = useLayout();
   const segment = useViewState((view) => view.segment);
   const updateView = useViewState((view) => view.updateView);
   return (
     <SegmentedControl
+      isFullWidth
       label={t('discover.show')}
       values={SEGMENTS}
       selectedValue={segment}
       getLabel={(value) => t(`segments.${value}`)}
       onChange={(value) => updateView({ segment: value })}
-      style={styles.segments}
+      style={[styles.segments, { flexBasis: SEGMENTS_WIDTH * fontScale }]}
     />
   );
 });
@@ -97,7 +100,7 @@ export function DiscoverHeader({ recipes, avoidedCount }) {
     <View style={styles.header}>
       <View style={[styles.controls, isWide && styles.wideControls]}>
         <StyleChips />
-        <View style={styles.row}>
+        <View style={[styles.row, isWide && styles.wideRow]}>
           <SegmentSwitch />
           <SurpriseButton recipes={recipes} />
         </View>
@@ -116,6 +119,7 @@ const styles = StyleSheet.create({
   chipScroller: { marginHorizontal: -GUTTER },
   chips: { gap: 6, paddingHorizontal: GUTTER },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  wideRow: { width: '45%' },
   segments: { flexGrow: 3 },
   notice: { marginBottom: 12 },
 });

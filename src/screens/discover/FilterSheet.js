@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button.js';
 import { ChipGroup } from '../../components/ChipGroup.js';
+import { Deferred, DeferredTail } from '../../components/Deferred.js';
 import { IngredientChips } from '../../components/IngredientChips.js';
 import { ScreenFooter, ScrollColumn } from '../../components/Screen.js';
 import {
@@ -29,6 +30,8 @@ const VALUES_BY_FACET = {
   glasses: GLASSES,
   difficulties: DIFFICULTIES,
 };
+
+const FIRST_SCREEN_FACET_COUNT = 5;
 
 const FacetChips = memo(function FacetChips({ facet, selectedValues, onToggle }) {
   const { t } = useLocale();
@@ -64,24 +67,22 @@ export function FilterSheet({ navigation }) {
     navigation.goBack();
   }
 
+  const facetGroups = Object.keys(VALUES_BY_FACET).map((facet) => (
+    <FacetChips key={facet} facet={facet} selectedValues={filters[facet]} onToggle={toggleValue} />
+  ));
   return (
     <BottomSheet title={t('filters.title')} onDismiss={navigation.goBack}>
       <ScrollColumn contentStyle={styles.content}>
-        {Object.keys(VALUES_BY_FACET).map((facet) => (
-          <FacetChips
-            key={facet}
-            facet={facet}
-            selectedValues={filters[facet]}
-            onToggle={toggleValue}
+        <DeferredTail items={facetGroups} initialCount={FIRST_SCREEN_FACET_COUNT} />
+        <Deferred>
+          <PrepTimeSlider minutes={filters.maxPrepMinutes} onChange={setMaxPrepMinutes} />
+          <IngredientChips
+            title={t('facets.ingredientIds')}
+            hint={t('filters.ingredientsHint')}
+            ingredientIds={filters.ingredientIds}
+            onToggle={(id) => toggleValue('ingredientIds', id)}
           />
-        ))}
-        <PrepTimeSlider minutes={filters.maxPrepMinutes} onChange={setMaxPrepMinutes} />
-        <IngredientChips
-          title={t('facets.ingredientIds')}
-          hint={t('filters.ingredientsHint')}
-          ingredientIds={filters.ingredientIds}
-          onToggle={(id) => toggleValue('ingredientIds', id)}
-        />
+        </Deferred>
       </ScrollColumn>
       <ScreenFooter>
         <Button

@@ -25,6 +25,7 @@ import { useFormat } from '../../hooks/useLocale.js';
 const MIN_NAME_WIDTH = 170;
 const NUMBER_WIDTH = 54;
 const UNIT_WIDTH = 62;
+const FRAME_WIDTH = 2;
 
 function AmountInput({ line, ingredient, isInvalid, onChange }) {
   const { t, language, unit: displayUnit } = useFormat();
@@ -95,6 +96,7 @@ export const LineField = memo(function LineField({
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const name = ingredient.name[language];
+  const controlsWidth = (NUMBER_WIDTH + UNIT_WIDTH) * fontScale + FRAME_WIDTH + TOUCH_TARGET;
   const originalAmount = originalLine && formatAmount(originalLine, ingredient, format);
   const subtitleParts = [
     line.optional && t('line.optional'),
@@ -127,7 +129,7 @@ export const LineField = memo(function LineField({
           style={[styles.ingredient, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
           onPress={() => setIsMenuOpen(true)}
         />
-        <View style={styles.controls}>
+        <View style={[styles.controls, { flexBasis: controlsWidth }]}>
           <AmountInput
             line={line}
             ingredient={ingredient}
@@ -170,7 +172,7 @@ const styles = StyleSheet.create({
     marginRight: 4,
   },
   controls: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
-  amount: { flexGrow: 1, minWidth: NUMBER_WIDTH + UNIT_WIDTH },
+  amount: { flexGrow: 1, flexShrink: 1, minWidth: NUMBER_WIDTH + UNIT_WIDTH },
   input: { paddingHorizontal: 0, paddingLeft: 10, fontWeight: '600' },
   unitButton: {
     flexDirection: 'row',

@@ -20,12 +20,14 @@ export const PartyDrink = memo(function PartyDrink({ recipe, glasses }) {
   const navigation = useNavigation();
   const { setPartyGlasses, removeFromParty } = useActions();
   const [invalidText, setInvalidText] = useState(null);
+  const [glassesOnFocus, setGlassesOnFocus] = useState(glasses);
   const name = recipe.name[language];
 
   function handleChange(text) {
     const typedGlasses = parseWholeNumber(text, 1, MAX_PARTY_GLASSES);
     setInvalidText(typedGlasses === null ? text : null);
-    if (typedGlasses !== null) setPartyGlasses(recipe.id, typedGlasses);
+    // Typing 250 passes through 25, which must not stay saved.
+    setPartyGlasses(recipe.id, typedGlasses ?? glassesOnFocus);
   }
 
   return (
@@ -61,6 +63,7 @@ export const PartyDrink = memo(function PartyDrink({ recipe, glasses }) {
             selectTextOnFocus
             value={invalidText ?? String(glasses)}
             style={styles.input}
+            onFocus={() => setGlassesOnFocus(glasses)}
             onChangeText={handleChange}
           />
         </Stepper>

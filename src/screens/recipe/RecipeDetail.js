@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AvoidNotice } from '../../components/AvoidNotice.js';
 import { Button } from '../../components/Button.js';
 import { ContainsLine } from '../../components/ContainsLine.js';
+import { Deferred } from '../../components/Deferred.js';
 import { Screen, ScreenFooter, ScrollColumn } from '../../components/Screen.js';
 import { StepList } from '../../components/StepList.js';
 import { getRecipeVersion } from '../../domain/book.js';
@@ -17,6 +18,7 @@ import { NutritionTable } from './NutritionTable.js';
 import { RecipeExtras } from './RecipeExtras.js';
 import { RecipeHeader } from './RecipeHeader.js';
 import { RecipeIngredients } from './RecipeIngredients.js';
+import { RecipeMenu } from './RecipeMenu.js';
 import { RecipeSummary } from './RecipeSummary.js';
 
 // The scroll offset at which the name has left the screen and moves into the header.
@@ -40,12 +42,30 @@ export function RecipeDetail({ recipe }) {
   const match = useUserState(selectMatch);
   const [version, setVersion] = useShownVersion(recipe.id);
   const [chosenServings, setChosenServings] = useState(null);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isScrolled, setIsScrolled] = useState(false);
 
   const shownRecipe = getRecipeVersion(recipe, version);
   const servings = chosenServings ?? recipe.baseServings;
   const lines = useMemo(() => resolveLines(shownRecipe.ingredients, match), [shownRecipe, match]);
 
+  const header = (
+    <>
+      <RecipeHeader
+        recipe={recipe}
+        isCollapsed={isScrolled && !isWide}
+        onMenuToggle={setIsMenuOpen}
+      />
+      {isMenuOpen && (
+        <RecipeMenu
+          recipe={recipe}
+          shownRecipe={shownRecipe}
+          servings={servings}
+          onDismiss={() => setIsMenuOpen(false)}
+        />
+      )}
+    </>
+  );
   const summary = (
     <View>
       <RecipeSummary recipe={recipe} />
@@ -55,13 +75,16 @@ export function RecipeDetail({ recipe }) {
   const method = (
     <>
       <RecipeIngredients
-        recipe={shownRecipe}
+        lines={lines}
+        baseServings={recipe.baseServings}
         version={recipe.original ? version : null}
         servings={servings}
         onVersionChange={setVersion}
         onServingsChange={setChosenServings}
       />
-      <StepList steps={shownRecipe.steps} />
+      <Deferred>
+        <StepList steps={shownRecipe.steps} />
+      </Deferred>
     </>
   );
   const nutrition = <NutritionTable recipe={shownRecipe} lines={lines} />;
@@ -80,7 +103,7 @@ export function RecipeDetail({ recipe }) {
   if (isWide) {
     return (
       <Screen>
-        <RecipeHeader recipe={recipe} shownRecipe={shownRecipe} servings={servings} />
+        {header}
         <View style={styles.columns}>
           <View style={styles.sideColumn}>
             <ScrollColumn contentStyle={styles.sideContent}>
@@ -92,7 +115,9 @@ export function RecipeDetail({ recipe }) {
             <ScrollColumn>
               <AvoidNotice lines={lines} />
               {method}
-              <RecipeExtras recipe={recipe} />
+              <Deferred>
+                <RecipeExtras recipe={recipe} />
+              </Deferred>
             </ScrollColumn>
             {footer}
           </View>
@@ -102,12 +127,7 @@ export function RecipeDetail({ recipe }) {
   }
   return (
     <Screen>
-      <RecipeHeader
-        recipe={recipe}
-        shownRecipe={shownRecipe}
-        servings={servings}
-        isCollapsed={isScrolled}
-      />
+      {header}
       <ScrollColumn
         contentStyle={styles.content}
         scrollEventThrottle={50}
@@ -116,8 +136,10 @@ export function RecipeDetail({ recipe }) {
         <AvoidNotice lines={lines} />
         {summary}
         {method}
-        {nutrition}
-        <RecipeExtras recipe={recipe} />
+        <Deferred>
+          {nutrition}
+          <RecipeExtras recipe={recipe} />
+        </Deferred>
       </ScrollColumn>
       {footer}
     </Screen>

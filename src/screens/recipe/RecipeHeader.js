@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, IconButton } from '../../components/Button.js';
@@ -8,16 +8,14 @@ import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { useFavouriteToggle } from '../../hooks/useFavouriteToggle.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { RecipeMenu } from './RecipeMenu.js';
 
 const MIN_LABELLED_WIDTH = 375;
 
-export function RecipeHeader({ recipe, shownRecipe, servings, isCollapsed }) {
+export const RecipeHeader = memo(function RecipeHeader({ recipe, isCollapsed, onMenuToggle }) {
   const { t, language } = useLocale();
   const navigation = useNavigation();
   const hasRoom = useLayout().textWidth >= MIN_LABELLED_WIDTH;
   const favouriteToggle = useFavouriteToggle(recipe.id);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const openScreen = (screenName) => navigation.navigate(screenName, { id: recipe.id });
   const actions = [
@@ -43,18 +41,10 @@ export function RecipeHeader({ recipe, shownRecipe, servings, isCollapsed }) {
           <IconButton key={action.label} color="primary" {...action} />
         ),
       )}
-      <IconButton icon="more" label={t('recipe.moreActions')} onPress={() => setIsMenuOpen(true)} />
-      {isMenuOpen && (
-        <RecipeMenu
-          recipe={recipe}
-          shownRecipe={shownRecipe}
-          servings={servings}
-          onDismiss={() => setIsMenuOpen(false)}
-        />
-      )}
+      <IconButton icon="more" label={t('recipe.moreActions')} onPress={() => onMenuToggle(true)} />
     </ScreenHeader>
   );
-}
+});
 
 const styles = StyleSheet.create({
   picture: { width: 36, height: 36, marginRight: 10, borderRadius: 10 },

@@ -7,17 +7,17 @@ import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { ServingsStepper } from '../../components/Stepper.js';
 import { UnitSwitch } from '../../components/UnitSwitch.js';
 import { GUTTER } from '../../constants/layout.js';
-import { listMissingIngredients, resolveServingLines } from '../../domain/lines.js';
-import { useUserState } from '../../hooks/useApp.js';
+import { listMissingIngredients } from '../../domain/lines.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { selectMatch } from '../../store/selectors.js';
 
+const FIRST_SCREEN_LINE_COUNT = 4;
 const VERSION_TEXT_KEYS = { original: 'recipe.original', mine: 'recipe.myVersion' };
 
 /** `version` is null for a recipe without an adaptation. */
 export function RecipeIngredients({
-  recipe,
+  lines,
+  baseServings,
   version,
   servings,
   onVersionChange,
@@ -25,7 +25,6 @@ export function RecipeIngredients({
 }) {
   const { t } = useLocale();
   const { isWide } = useLayout();
-  const lines = resolveServingLines(recipe, servings, useUserState(selectMatch));
 
   const versionSwitch = version && (
     <SegmentedControl
@@ -44,7 +43,9 @@ export function RecipeIngredients({
       </View>
       <LineList
         lines={lines}
+        scale={servings / baseServings}
         label={t('recipe.ingredients')}
+        initialCount={isWide ? undefined : FIRST_SCREEN_LINE_COUNT}
         isInset={isWide}
         style={!isWide && styles.fullBleedRows}
       />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { Deferred } from '../../components/Deferred.js';
 import { Icon } from '../../components/Icon.js';
 import { Chevron, Row, RowGroup } from '../../components/Row.js';
 import { ReadableColumn, Screen, ScrollColumn } from '../../components/Screen.js';
@@ -24,6 +25,7 @@ function ChoiceSetting({ name, values }) {
   return (
     <Section title={title}>
       <SegmentedControl
+        isFullWidth
         label={title}
         values={values}
         selectedValue={selectedValue}
@@ -65,12 +67,14 @@ export function SettingsScreen() {
           <AvoidLink />
           <ChoiceSetting name="appearance" values={APPEARANCES} />
           <Section title={t('settings.units')}>
-            <UnitSwitch />
+            <UnitSwitch isFullWidth />
           </Section>
           <ChoiceSetting name="language" values={LANGUAGES} />
           <SyncSection />
           <BackupSection />
-          <PrivacySection />
+          <Deferred>
+            <PrivacySection />
+          </Deferred>
         </ScrollColumn>
       </ReadableColumn>
     </Screen>

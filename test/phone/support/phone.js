@@ -40,7 +40,7 @@ afterEach(() => {
 export function createAppElement({
   storage = createMemoryStorage(),
   syncStore = createMemorySyncStore(),
-  backupFiles = { share: jest.fn(), pick: jest.fn() },
+  backupFiles = { share: jest.fn(), pick: jest.fn(), clearCache: jest.fn() },
   catalogue = smallCatalogue,
 }) {
   return (

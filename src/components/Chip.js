@@ -1,12 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { PILL_RADIUS, TOUCH_TARGET } from '../constants/layout.js';
 import { useTheme } from '../hooks/useTheme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
-import { getSpaceKeyProps } from './Touchable.js';
+import { Selectable } from './Selectable';
 
 /**
  * A selectable chip that calls `onToggle(value, isNowSelected)`. It is built on Paper's ripple
@@ -25,15 +24,12 @@ export const Chip = memo(function Chip({
   const colorStyle = isSelected
     ? { backgroundColor: fill, borderColor: fill }
     : { borderColor: tint ?? colors.outline };
-  const handlePress = () => onToggle(value, !isSelected);
   return (
-    <TouchableRipple
-      borderless
+    <Selectable
       role={role}
       aria-checked={isSelected}
-      onPress={handlePress}
+      onPress={() => onToggle(value, !isSelected)}
       style={styles.target}
-      {...getSpaceKeyProps(role, handlePress)}
     >
       <View
         style={[
@@ -52,7 +48,7 @@ export const Chip = memo(function Chip({
           {label}
         </AppText>
       </View>
-    </TouchableRipple>
+    </Selectable>
   );
 });
 

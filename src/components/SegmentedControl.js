@@ -1,10 +1,9 @@
 import { View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { PILL_RADIUS, TOUCH_TARGET } from '../constants/layout.js';
 import { createThemedStyles, useTheme } from '../hooks/useTheme.js';
 import { AppText } from './AppText.js';
-import { getSpaceKeyProps } from './Touchable.js';
+import { Selectable } from './Selectable';
 
 /** Built on Paper's ripple because Paper's SegmentedButtons exposes no checked state. */
 export function SegmentedControl({
@@ -22,16 +21,13 @@ export function SegmentedControl({
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {values.map((value) => {
         const isSelected = value === selectedValue;
-        const handlePress = () => onChange(value);
         return (
-          <TouchableRipple
+          <Selectable
             key={value}
-            borderless
             role="radio"
             aria-checked={isSelected}
-            onPress={handlePress}
+            onPress={() => onChange(value)}
             style={[styles.target, isFullWidth && styles.growingTarget]}
-            {...getSpaceKeyProps('radio', handlePress)}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <AppText
@@ -42,7 +38,7 @@ export function SegmentedControl({
                 {getLabel(value)}
               </AppText>
             </View>
-          </TouchableRipple>
+          </Selectable>
         );
       })}
     </View>

@@ -3,7 +3,7 @@ import { Platform, Pressable, StyleSheet } from 'react-native';
 const TOGGLE_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
 
 /** Returns the props that make Space activate a toggle; react-native-web does so for buttons only. */
-export function getSpaceKeyProps(role, onPress) {
+function getSpaceKeyProps(role, onPress) {
   if (Platform.OS !== 'web' || !TOGGLE_ROLES.includes(role)) return null;
   return {
     onKeyDown(event) {

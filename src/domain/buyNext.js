@@ -8,14 +8,16 @@ const SEED_INGREDIENT_COUNT = 12;
 // One purchase can meet two requirements, so recipes slightly beyond the basket size still count.
 const MAX_SEARCHED_UNMET_COUNT = BASKET_SIZE + 2;
 
-function isMetBy(requirement, ingredientIds) {
-  return requirement.optionIds.some((id) => ingredientIds.includes(id));
+/** Returns a test of whether `ingredientIds` meet a requirement. Recipes share requirements. */
+function createMetTest(ingredientIds) {
+  const resultsByIndex = [];
+  return ({ index, optionIds }) =>
+    (resultsByIndex[index] ??= optionIds.some((id) => ingredientIds.includes(id)));
 }
 
 function listUnlockedRecipes(lockedRecipes, ingredientIds) {
-  return lockedRecipes
-    .filter(({ unmet }) => unmet.every((requirement) => isMetBy(requirement, ingredientIds)))
-    .map(({ recipe }) => recipe);
+  const isMet = createMetTest(ingredientIds);
+  return lockedRecipes.filter(({ unmet }) => unmet.every(isMet)).map(({ recipe }) => recipe);
 }
 
 function countUsesAsWritten({ ingredientId, recipes }) {
@@ -26,12 +28,15 @@ function countUsesAsWritten({ ingredientId, recipes }) {
 
 /** Maps each ingredient id to the recipes that buying it would unlock, once `boughtIds` is bought. */
 function indexUnlockedRecipes(lockedRecipes, boughtIds) {
+  const isMet = createMetTest(boughtIds);
+  const isStillUnmet = (requirement) => !isMet(requirement);
   const recipesByIngredientId = new Map();
   for (const { recipe, unmet } of lockedRecipes) {
-    const stillUnmet = unmet.filter((requirement) => !isMetBy(requirement, boughtIds));
-    if (stillUnmet.length === 0) continue;
-    for (const id of stillUnmet[0].optionIds) {
-      if (!stillUnmet.every((requirement) => requirement.optionIds.includes(id))) continue;
+    const firstUnmet = unmet.find(isStillUnmet);
+    if (!firstUnmet) continue;
+    for (const id of firstUnmet.optionIds) {
+      if (!unmet.every((requirement) => isMet(requirement) || requirement.optionIds.includes(id)))
+        continue;
       if (!recipesByIngredientId.has(id)) recipesByIngredientId.set(id, []);
       recipesByIngredientId.get(id).push(recipe);
     }

@@ -3,6 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 import { Appearance, View } from 'react-native';
 
 import { SYNC_DEBOUNCE_MS } from '../../src/store/user/createSyncEngine.js';
+import { createMockBackupFiles } from '../fakes/backupFiles.js';
 import { createMemoryStorage } from '../fakes/memoryStorage.js';
 import { createMemorySyncStore } from '../fakes/memorySyncStore.js';
 import {
@@ -12,6 +13,7 @@ import {
   pressButton,
   pressControl,
   replaceText,
+  TAB_ROLE,
   toggleIngredients,
 } from './support/controls.js';
 import {
@@ -97,7 +99,7 @@ describe('language and appearance', () => {
     ['de', 'Discover'],
   ])('device language %s starts on "%s"', async (deviceLanguage, name) => {
     await launchApp({ deviceLanguage });
-    expect(screen.getByRole('tab', { name })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name })).toBeSelected();
   });
 
   test('switching language translates a screen that is already mounted', async () => {
@@ -117,7 +119,7 @@ describe('language and appearance', () => {
     expect(screen.toJSON()).toBeNull();
 
     await advanceTime(1000);
-    expect(screen.getByRole('tab', { name: 'Keşfet' })).toBeOnTheScreen();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Keşfet' })).toBeOnTheScreen();
   });
 
   test('the chosen appearance reaches the system controls', async () => {
@@ -191,7 +193,7 @@ test('a failed write is shown, and Try again saves it', async () => {
 });
 
 describe('Erase my data', () => {
-  const backupFiles = { share: jest.fn(), pick: jest.fn() };
+  const backupFiles = createMockBackupFiles();
 
   beforeEach(async () => {
     await launchApp({ storage, backupFiles });

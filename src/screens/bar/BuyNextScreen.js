@@ -51,7 +51,7 @@ export function BuyNextScreen() {
   const { ingredientsById } = useUserState(selectBook);
   const purchases = useUserState(selectPurchases);
   const basket = useUserState(selectBestBasket);
-  const [expandedId, setExpandedId] = useState(purchases[0]?.ingredientId);
+  const [expandedId, setExpandedId] = useState(null);
   const hasBasket = basket.ingredientIds.length > 1;
 
   function renderPurchase({ item: { ingredientId, recipes } }) {

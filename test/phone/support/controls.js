@@ -1,9 +1,15 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { waitForDeferredContent } from './phone.js';
+
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 // `scope` is `screen` or a result of `within`.
 
-export function pressControl(role, name, scope = screen) {
-  return userEvent.press(scope.getByRole(role, { name }));
+export async function pressControl(role, name, scope = screen) {
+  await userEvent.press(scope.getByRole(role, { name }));
+  await waitForDeferredContent();
 }
 
 export function pressButton(name, scope) {
@@ -11,7 +17,7 @@ export function pressButton(name, scope) {
 }
 
 export function openTab(name, scope) {
-  return pressControl('tab', name, scope);
+  return pressControl(TAB_ROLE, name, scope);
 }
 
 export function replaceText(label, text) {

@@ -5,6 +5,7 @@ import { getLocales } from 'expo-localization';
 import { AppState, Dimensions, Linking } from 'react-native';
 
 import { App } from '../../../App.js';
+import { createMockBackupFiles } from '../../fakes/backupFiles.js';
 import { createMemoryStorage } from '../../fakes/memoryStorage.js';
 import { createMemorySyncStore } from '../../fakes/memorySyncStore.js';
 import { smallCatalogue } from '../../fixtures/smallCatalogue.js';
@@ -18,6 +19,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+const FRAME_MS = 17;
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 export const TABLET_WINDOW = { width: 1180, height: 820, scale: 2, fontScale: 1 };
 
@@ -40,7 +42,7 @@ afterEach(() => {
 export function createAppElement({
   storage = createMemoryStorage(),
   syncStore = createMemorySyncStore(),
-  backupFiles = { share: jest.fn(), pick: jest.fn(), clearCache: jest.fn() },
+  backupFiles = createMockBackupFiles(),
   catalogue = smallCatalogue,
 }) {
   return (
@@ -48,14 +50,15 @@ export function createAppElement({
   );
 }
 
-export function renderOnDevice(
+export async function renderOnDevice(
   element,
   { deviceLanguage = 'en', url, window = PHONE_WINDOW } = {},
 ) {
   Dimensions.set({ window, screen: window });
   getLocales.mockReturnValue([{ languageCode: deviceLanguage }]);
   Linking.getInitialURL.mockResolvedValue(url);
-  return renderAsync(element);
+  await renderAsync(element);
+  await waitForDeferredContent();
 }
 
 /** Starts the app cold. `options` holds the options of both functions above. */
@@ -70,6 +73,11 @@ export async function restartApp(options) {
 
 export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Content below the fold mounts two frames after its screen. */
+export function waitForDeferredContent() {
+  return advanceTime(2 * FRAME_MS);
 }
 
 function emitAppState(appState) {

@@ -9,6 +9,7 @@ import {
   selectRecipe,
   selectShoppingIds,
 } from '../../../src/store/selectors.js';
+import { createMockBackupFiles } from '../../fakes/backupFiles.js';
 import { createMemoryStorage } from '../../fakes/memoryStorage.js';
 import { createMemorySyncStore } from '../../fakes/memorySyncStore.js';
 import { createAdaptation, createLine, createOwnRecipe } from '../../fixtures/builders.js';
@@ -24,6 +25,7 @@ function startApp(options) {
   return createApp({
     storage,
     syncStore,
+    backupFiles: createMockBackupFiles(),
     catalogue,
     deviceLanguage: 'en',
     createId: randomUUID,

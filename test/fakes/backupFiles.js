@@ -1,0 +1,3 @@
+export function createMockBackupFiles() {
+  return { share: jest.fn(), pick: jest.fn(), clearCache: jest.fn() };
+}

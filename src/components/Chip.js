@@ -8,8 +8,8 @@ import { Icon } from './Icon.js';
 import { Selectable } from './Selectable';
 
 /**
- * A selectable chip that calls `onToggle(value, isNowSelected)`. It is built on Paper's ripple
- * because Paper's own Chip exposes no checked state and clips its label.
+ * A selectable chip that calls `onToggle(value, isNowSelected)`. It is not Paper's Chip,
+ * which exposes no checked state and clips its label.
  */
 export const Chip = memo(function Chip({
   value,

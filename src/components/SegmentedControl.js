@@ -5,7 +5,7 @@ import { createThemedStyles, useTheme } from '../hooks/useTheme.js';
 import { AppText } from './AppText.js';
 import { Selectable } from './Selectable';
 
-/** Built on Paper's ripple because Paper's SegmentedButtons exposes no checked state. */
+/** Not Paper's SegmentedButtons, which exposes no checked state. */
 export function SegmentedControl({
   label,
   values,

@@ -8,6 +8,7 @@ const INITIAL_STATE = {
   filters: EMPTY_FILTERS,
   sortOrder: 'name',
   showsAvoided: false,
+  offersBasics: false,
   previousPickId: null,
   message: null,
   timers: [],

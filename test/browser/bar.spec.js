@@ -99,6 +99,13 @@ test('Clear bar asks first', async ({ app }) => {
   await expect(app.getControl('status', '0 ingredients owned')).toBeVisible();
 });
 
+test('a cleared bar offers the kitchen basics again', async ({ app }) => {
+  await app.open('/bar', { bar: toBarRecords(['lemon']) });
+  await app.tap('Clear bar');
+  await app.tapInDialog('Clear bar');
+  await expect(app.getControl('group', 'Kitchen basics')).toBeVisible();
+});
+
 test('Ingredient Detail opens a substitute and puts it in the bar', async ({ app, page }) => {
   await app.open('/ingredients');
   await app.searchFor('simple');

@@ -29,6 +29,22 @@ test('two browser tabs keep each other’s ticks', async ({ app, page, context }
   await expect(app.getControl('status', '2 ingredients owned')).toBeVisible();
 });
 
+test('a note that changes elsewhere during editing can be kept as well', async ({
+  app,
+  context,
+}) => {
+  const otherApp = new AppDriver(await context.newPage());
+  await app.open('/recipe/ayran/note');
+  await app.fillField('My note', 'More salt');
+  await otherApp.open('/recipe/ayran/note');
+  await otherApp.fillField('My note', 'Add mint');
+  await otherApp.tap('Save');
+
+  await app.tap('Keep both');
+
+  await expect(app.getControl('textbox', 'My note')).toHaveValue('More salt\n\nAdd mint');
+});
+
 test('an unreadable value is reported and kept, and the rest opens', async ({ app, page }) => {
   await app.open('/metadata.json', { bar: toBarRecords(['lemon']) });
   await page.evaluate(() => localStorage.setItem('ferah/favourites', '{"half written'));

@@ -7,7 +7,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog.js';
 import { TabHeader } from '../../components/ScreenHeader.js';
 import { CARD_RADIUS, GUTTER } from '../../constants/layout.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import { useApp, useUserState } from '../../hooks/useApp.js';
+import { useApp, useUserState, useViewState } from '../../hooks/useApp.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { createThemedStyles } from '../../hooks/useTheme.js';
@@ -47,12 +47,14 @@ export const BarHeader = memo(function BarHeader() {
   const styles = useStyles();
   const { t } = useLocale();
   const { actions, getState } = useApp();
+  const updateView = useViewState((view) => view.updateView);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const isBarEmpty = useUserState((state) => selectOwnedCount(state) === 0);
 
   function clearBar() {
     setIsConfirmingClear(false);
     actions.setInBar([...selectBarIds(getState())], false);
+    updateView({ offersBasics: true });
   }
 
   return (

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { AppText } from '../../components/AppText.js';
@@ -20,22 +20,19 @@ const STOCKED_BAR_SIZE = 8;
 const TILES_PER_COLUMN = 2;
 const MIN_COLUMN_WIDTH = 130;
 
-/** The offer starts with an empty bar. It ends only out of view, so that nothing moves under a tick. */
+/** The offer starts with an empty bar. No tick starts or ends it, so nothing moves under a finger. */
 function useIsOffered() {
-  const app = useApp();
-  const isBarEmpty = useUserState((state) => selectBarIds(state).size === 0);
-  const [isOffered, setIsOffered] = useState(isBarEmpty);
+  const { getState } = useApp();
+  const offersBasics = useViewState((view) => view.offersBasics);
+  const updateView = useViewState((view) => view.updateView);
 
   useFocusEffect(
     useCallback(() => {
-      const getBarSize = () => selectBarIds(app.getState()).size;
-      if (getBarSize() === 0) setIsOffered(true);
-      return () => {
-        if (getBarSize() >= STOCKED_BAR_SIZE) setIsOffered(false);
-      };
-    }, [app]),
+      const barSize = selectBarIds(getState()).size;
+      if (barSize === 0 || barSize >= STOCKED_BAR_SIZE) updateView({ offersBasics: barSize === 0 });
+    }, [getState, updateView]),
   );
-  return isOffered;
+  return offersBasics;
 }
 
 const BasicTile = memo(function BasicTile({ id }) {

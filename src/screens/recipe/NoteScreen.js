@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { ConfirmDialog, UnsavedEditsDialog } from '../../components/ConfirmDialog.js';
 import { NotFound } from '../../components/NotFound.js';
+import { Notice } from '../../components/Notice.js';
 import { Screen, ScreenFooter, ScrollColumn } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { TextField } from '../../components/TextField.js';
@@ -28,12 +29,20 @@ function NoteEditor({ recipe, restoresLostNote }) {
   const lostText = useUserState((state) => restoresLostNote && state.lostNotes[recipe.id]);
   const dismissLostNote = useUserState((state) => state.dismissLostNote);
   const [text, setText] = useState([savedText, lostText].filter(Boolean).join('\n\n'));
+  const [seenText, setSeenText] = useState(savedText);
   const [saveError, setSaveError] = useState(null);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const leaveGuard = useLeaveGuard(text.trim() !== savedText);
 
   const isTooLong = validateText(text, MAX_NOTE_LENGTH) === 'tooLong';
   const maxLengthText = formatNumber(MAX_NOTE_LENGTH, language);
+
+  const wasChangedElsewhere = savedText !== seenText && !text.includes(savedText);
+
+  function keepBothTexts() {
+    setText(`${text}\n\n${savedText}`);
+    setSeenText(savedText);
+  }
 
   function saveAndClose(newText) {
     const { error } = saveNote(recipe.id, newText);
@@ -48,6 +57,14 @@ function NoteEditor({ recipe, restoresLostNote }) {
     <Screen>
       <ScreenHeader isModal title={t('note.editTitle')} subtitle={recipe.name[language]} />
       <ScrollColumn contentStyle={styles.content}>
+        {wasChangedElsewhere && (
+          <Notice
+            tone="warning"
+            icon="sync"
+            text={`${t('note.changedElsewhere')}\n\n${savedText}`}
+            actions={[{ label: t('note.keepBoth'), onPress: keepBothTexts }]}
+          />
+        )}
         <TextField
           multiline
           autoFocus

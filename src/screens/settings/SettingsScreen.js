@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Deferred } from '../../components/Deferred.js';
@@ -58,12 +59,14 @@ function AvoidLink() {
 }
 
 export function SettingsScreen() {
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
   const { t } = useLocale();
   return (
     <Screen isTab>
       <ReadableColumn>
         <TabHeader title={t('tabs.Settings')} />
-        <ScrollColumn contentStyle={styles.content}>
+        <ScrollColumn ref={scrollRef} contentStyle={styles.content}>
           <AvoidLink />
           <ChoiceSetting name="appearance" values={APPEARANCES} />
           <Section title={t('settings.units')}>

@@ -1,4 +1,5 @@
-import { memo, useCallback, useMemo, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { memo, useCallback, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Heading } from '../../components/AppText.js';
@@ -75,6 +76,8 @@ export function TipsScreen() {
   const styles = useStyles();
   const { t } = useLocale();
   const { tips } = useUserState(selectCatalogue);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   const [expandedIds, setExpandedIds] = useState([]);
   const toggleTip = useCallback((id) => setExpandedIds((ids) => toggleValue(ids, id)), []);
   const items = useMemo(
@@ -97,7 +100,12 @@ export function TipsScreen() {
     <Screen isTab>
       <ReadableColumn>
         <TabHeader title={t('tabs.Tips')} />
-        <RecyclingList data={items} renderItem={renderItem} getItemType={getItemType} />
+        <RecyclingList
+          ref={listRef}
+          data={items}
+          renderItem={renderItem}
+          getItemType={getItemType}
+        />
       </ReadableColumn>
     </Screen>
   );

@@ -64,6 +64,7 @@ export const TEXT_COLOR_ROLES = [
   'onError',
   'onErrorContainer',
   'onPill',
+  'inverseOnSurface',
 ];
 
 export const TYPE_SCALE = {

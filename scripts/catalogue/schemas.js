@@ -96,6 +96,7 @@ export const RecipeSchema = v.strictObject({
   glass: v.picklist(vocabulary.GLASSES),
   equipment: createUniqueArraySchema(v.picklist(vocabulary.EQUIPMENT)),
   temperature: v.picklist(vocabulary.TEMPERATURES),
+  madeToOrder: v.optional(v.literal(true)),
   prepMinutes: createIntegerSchema(1, MAX_PREP_MINUTES),
   restMinutes: createIntegerSchema(0),
   difficulty: v.picklist(vocabulary.DIFFICULTIES),

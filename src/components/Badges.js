@@ -6,14 +6,14 @@ import { createThemedStyles } from '../hooks/useTheme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 
-export function CanMakeBadge({ style }) {
+export function CanMakeBadge({ textKey = 'common.canMake', style }) {
   const styles = useStyles();
   const { t } = useLocale();
   return (
     <View style={[styles.badge, style]}>
       <Icon name="checkCircle" size={14} color="onPrimary" />
       <AppText variant="labelMedium" color="onPrimary">
-        {t('common.canMake')}
+        {t(textKey)}
       </AppText>
     </View>
   );

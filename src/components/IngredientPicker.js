@@ -3,15 +3,14 @@ import { useMemo, useState } from 'react';
 import { useUserState } from '../hooks/useApp.js';
 import { useLocale } from '../hooks/useLocale.js';
 import { selectChecklistIngredients, selectSortedIngredients } from '../store/selectors.js';
+import { IngredientRow } from './IngredientRow.js';
 import { NoIngredientFound } from './NoIngredientFound.js';
 import { OwnIngredientDialog } from './OwnIngredientDialog.js';
 import { PickerDialog } from './PickerDialog.js';
-import { IngredientThumbnail } from './Pictures.js';
-import { Row } from './Row.js';
 
 /** Calls `onPick(id)` and closes. `isForRecipe` adds water, ice and the offer of an own ingredient. */
 export function IngredientPicker({ excludedIds, isForRecipe, onPick, onDismiss }) {
-  const { t, language } = useLocale();
+  const { t } = useLocale();
   const [newName, setNewName] = useState(null);
   const allIngredients = useUserState(
     isForRecipe ? selectSortedIngredients : selectChecklistIngredients,
@@ -41,17 +40,15 @@ export function IngredientPicker({ excludedIds, isForRecipe, onPick, onDismiss }
       searchLabel={t('ingredient.search')}
       items={ingredients}
       onDismiss={onDismiss}
-      renderEmpty={(query) => (
-        <NoIngredientFound query={query} onCreate={isForRecipe ? setNewName : undefined} />
+      renderEmpty={(query, setQuery) => (
+        <NoIngredientFound
+          query={query}
+          onSearch={setQuery}
+          onCreate={isForRecipe ? setNewName : undefined}
+        />
       )}
       renderRow={(ingredient) => (
-        <Row
-          aria-label={ingredient.name[language]}
-          leading={<IngredientThumbnail ingredient={ingredient} />}
-          title={ingredient.name[language]}
-          subtitle={t(`categories.${ingredient.category}`)}
-          onPress={() => pickIngredient(ingredient.id)}
-        />
+        <IngredientRow ingredient={ingredient} onPress={() => pickIngredient(ingredient.id)} />
       )}
     />
   );

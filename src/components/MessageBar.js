@@ -6,11 +6,12 @@ import { useAlertAnnouncement } from '../hooks/useAnnouncement.js';
 import { useViewState } from '../hooks/useApp.js';
 import { useKeyboardDismissal } from '../hooks/useKeyboardDismissal.js';
 import { useLocale } from '../hooks/useLocale.js';
+import { AppText } from './AppText.js';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 10_000;
 
-function Message({ textKey, values, action }) {
+function Message({ textKey, values, action, durationMs }) {
   const { t } = useLocale();
   const dismissMessage = useViewState((view) => view.dismissMessage);
   const text = t(textKey, values);
@@ -26,12 +27,14 @@ function Message({ textKey, values, action }) {
           contentStyle: styles.action,
         }
       }
-      duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
+      duration={durationMs ?? (action ? DURATION_WITH_ACTION_MS : DURATION_MS)}
       onDismiss={dismissMessage}
       wrapperStyle={styles.wrapper}
       style={styles.bar}
     >
-      {text}
+      <AppText color="inverseOnSurface" numberOfLines={4}>
+        {text}
+      </AppText>
     </Snackbar>
   );
 }

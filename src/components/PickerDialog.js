@@ -28,7 +28,7 @@ function SearchableList({ searchLabel, items, renderRow, renderEmpty }) {
         ref={listRef}
         data={foundItems}
         renderItem={({ item }) => renderRow(item)}
-        ListEmptyComponent={renderEmpty(query)}
+        ListEmptyComponent={renderEmpty(query, setQuery)}
       />
     </>
   );

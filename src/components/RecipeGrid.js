@@ -7,16 +7,16 @@ import { GridRow, RecyclingList, splitIntoRows } from './Grid.js';
 import { RecipeCard } from './RecipeCard.js';
 
 const PREFERRED_COLUMN_WIDTH = 200;
+const SHORT_COLUMN_WIDTH = 140;
 const MIN_TWO_COLUMN_WIDTH = 270;
 
 const renderCard = (recipe) => <RecipeCard recipe={recipe} />;
 
 export function RecipeGrid({ recipes, ...listProps }) {
-  const { textWidth } = useLayout();
+  const { textWidth, isShort } = useLayout();
+  const columnWidth = isShort ? SHORT_COLUMN_WIDTH : PREFERRED_COLUMN_WIDTH;
   const columnCount =
-    textWidth < MIN_TWO_COLUMN_WIDTH
-      ? 1
-      : Math.max(2, Math.floor(textWidth / PREFERRED_COLUMN_WIDTH));
+    textWidth < MIN_TWO_COLUMN_WIDTH ? 1 : Math.max(2, Math.floor(textWidth / columnWidth));
   const rows = useMemo(() => splitIntoRows(recipes, columnCount), [recipes, columnCount]);
   const renderRow = useCallback(
     ({ item }) => (

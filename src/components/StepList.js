@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { useLocale } from '../hooks/useLocale.js';
 import { createThemedStyles } from '../hooks/useTheme.js';
 import { AppText } from './AppText.js';
+import { OmittedNote } from './OmittedNote.js';
 import { Section } from './Section.js';
 
-export const StepList = memo(function StepList({ steps }) {
+export const StepList = memo(function StepList({ steps, lines }) {
   const styles = useStyles();
   const { t, language } = useLocale();
   return (
@@ -14,9 +15,10 @@ export const StepList = memo(function StepList({ steps }) {
       {steps.map((step, index) => (
         <View key={index} style={styles.step}>
           <StepNumber number={index + 1} />
-          <AppText variant="bodyLarge" style={styles.text}>
-            {step[language]}
-          </AppText>
+          <View style={styles.text}>
+            <AppText variant="bodyLarge">{step[language]}</AppText>
+            <OmittedNote step={step} lines={lines} />
+          </View>
         </View>
       ))}
     </Section>

@@ -50,6 +50,7 @@ function convertOwnRecipe(record, sourceRecipe, ingredientsById) {
     seasons: sourceRecipe?.seasons ?? [],
     occasions: sourceRecipe?.occasions ?? [],
     equipment: sourceRecipe?.equipment ?? [],
+    madeToOrder: sourceRecipe?.madeToOrder,
     tipIds: [],
     isOwn: true,
   };

@@ -1,5 +1,6 @@
 import { ML_PER_UNIT_LABEL, UNIT_LABELS } from '../constants/units.js';
 import { formatEditableNumber } from '../i18n/numbers.js';
+import { getMeasuredMl } from './nutrition.js';
 import { ML_PER_VOLUME_UNIT, parseAmount, validateAmount } from './parseAmount.js';
 
 // A draft line is a line as the editor holds it. `amount` keeps the exact stored value until the
@@ -34,6 +35,16 @@ export function setDraftLineUnit(draftLine, unit) {
   return unit === UNMEASURED_UNIT
     ? { ...draftLine, unit, text: '', amount: NO_AMOUNT }
     : { ...draftLine, unit, amount: null };
+}
+
+/** Like `setDraftLineUnit`, but an untouched volume is converted: 30 ml becomes 2 tbsp, not 30. */
+export function convertDraftLine(draftLine, unit, format) {
+  const ml = draftLine.amount && getMeasuredMl(draftLine.amount);
+  const mlPerSpoon = ML_PER_UNIT_LABEL[unit];
+  if (!ml || !(mlPerSpoon || unit === format.unit)) return setDraftLineUnit(draftLine, unit);
+
+  const amount = mlPerSpoon ? { count: ml / mlPerSpoon, unitLabel: unit } : { amountMl: ml };
+  return { ...draftLine, ...createDraftLine({ ...draftLine, ...NO_AMOUNT, ...amount }, format) };
 }
 
 /** Creates an empty draft line in the unit that `recipes` most often use for the ingredient. */

@@ -2,7 +2,8 @@ import { ML_PER_OZ } from '../constants/units.js';
 import { formatNumber, roundToDecimals } from '../i18n/numbers.js';
 import { getLineGrams, getMeasuredMl } from './nutrition.js';
 
-export const OZ_PER_QUART = 32;
+export const MIN_LIQUID_GRAMS_PER_ML = 0.9;
+const OZ_PER_QUART = 32;
 
 // Beyond this many spoons, dashes or pinches, the amount is shown by volume or weight.
 const MAX_SMALL_MEASURE_COUNT = 12;
@@ -67,6 +68,11 @@ function formatWeight(grams, format) {
   return formatMetric(roundToStep(grams, 1) || roundToVisibleTenth(grams), 'g', 'kg', format);
 }
 
+/** Loose leaves and grains are lighter than any liquid, and only dry things come in pinches. */
+function isDry({ gramsPerMl, gramsPerUnit }) {
+  return gramsPerMl < MIN_LIQUID_GRAMS_PER_ML || 'pinch' in gramsPerUnit;
+}
+
 /** Formats the amount of an already scaled `line` of `ingredient`; '' if it has none. */
 export function formatAmount(line, ingredient, format) {
   const { amountMl, count, unitLabel } = line;
@@ -76,9 +82,10 @@ export function formatAmount(line, ingredient, format) {
 
   if (count > MAX_SMALL_MEASURE_COUNT) {
     const measuredMl = getMeasuredMl(line);
+    const isWeighed = unitLabel === 'pinch' || (measuredMl !== null && isDry(ingredient));
+    const grams = isWeighed ? getLineGrams(line, ingredient) : null;
+    if (grams !== null) return formatWeight(grams, format);
     if (measuredMl !== null) return formatVolume(measuredMl, format);
-    const pinchGrams = unitLabel === 'pinch' ? getLineGrams(line, ingredient) : null;
-    if (pinchGrams !== null) return formatWeight(pinchGrams, format);
   }
 
   const quarterCount = roundToStep(count, 0.25);

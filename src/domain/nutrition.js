@@ -57,6 +57,14 @@ export function computeNutrition({ ingredients: lines, baseServings }, ingredien
   return totals;
 }
 
+/** Returns the caffeine that the optional lines of `recipe` would add to one serving. */
+export function computeOptionalCaffeineMg(recipe, ingredientsById) {
+  const ingredients = recipe.ingredients
+    .filter((line) => line.optional)
+    .map((line) => ({ ...line, optional: false }));
+  return computeNutrition({ ...recipe, ingredients }, ingredientsById).caffeineMg;
+}
+
 export function isLowSugar(nutrition) {
   return nutrition.isComplete && nutrition.sugarG <= LOW_SUGAR_MAX_G;
 }

@@ -3,6 +3,7 @@ import { distance } from 'fastest-levenshtein';
 import { LANGUAGES } from '../constants/vocabulary.js';
 
 const MAX_SUGGESTION_COUNT = 6;
+const MAX_NAME_SUGGESTION_COUNT = 3;
 const MIN_SUGGESTION_QUERY_LENGTH = 3;
 
 /** i, ı, İ and I all become i. */
@@ -58,16 +59,20 @@ function getSpellingDistance(query, searchKey) {
   return leastDistance;
 }
 
-function findNearSpellings(recipes, query, language) {
+function findNearSpellings(items, query, language) {
   const maxDistance = Math.floor(query.length / 3);
-  return recipes
-    .map((recipe) => ({
-      recipe,
-      editCount: getSpellingDistance(query, getSearchKey(recipe, language)),
+  return items
+    .map((item) => ({
+      item,
+      editCount: getSpellingDistance(query, getSearchKey(item, language)),
     }))
     .filter(({ editCount }) => editCount <= maxDistance)
     .sort((first, second) => first.editCount - second.editCount)
-    .map(({ recipe }) => recipe);
+    .map(({ item }) => item);
+}
+
+function getOtherLanguage(language) {
+  return LANGUAGES.find((candidate) => candidate !== language);
 }
 
 function findByIngredientName(recipes, ingredients, query, language) {
@@ -82,9 +87,8 @@ export function suggestRecipes(recipes, ingredients, query, language) {
   const normalisedQuery = normaliseSearchText(query);
   if (normalisedQuery.length < MIN_SUGGESTION_QUERY_LENGTH) return [];
 
-  const otherLanguage = LANGUAGES.find((candidate) => candidate !== language);
   const candidatesByReason = {
-    otherLanguage: searchByName(recipes, query, otherLanguage),
+    otherLanguage: searchByName(recipes, query, getOtherLanguage(language)),
     ingredient: findByIngredientName(recipes, ingredients, query, language),
     spelling: findNearSpellings(recipes, normalisedQuery, language),
   };
@@ -97,4 +101,15 @@ export function suggestRecipes(recipes, ingredients, query, language) {
     if (newRecipes.length > 0) groups.push({ reason, recipes: newRecipes });
   }
   return groups;
+}
+
+/** Suggests a few of `items` for a `query` that matches no name. */
+export function suggestByName(items, query, language) {
+  const normalisedQuery = normaliseSearchText(query);
+  if (normalisedQuery.length < MIN_SUGGESTION_QUERY_LENGTH) return [];
+  const candidates = [
+    ...searchByName(items, query, getOtherLanguage(language)),
+    ...findNearSpellings(items, normalisedQuery, language),
+  ];
+  return [...new Set(candidates)].slice(0, MAX_NAME_SUGGESTION_COUNT);
 }

@@ -51,6 +51,24 @@ export function listStepLines(step, resolvedLines) {
   );
 }
 
+/** Lists the ids that `step` uses but that `lines` no longer hold. */
+export function listOmittedIds(step, lines) {
+  return (step.uses ?? []).filter((id) => !lines.some((line) => line.ingredientId === id));
+}
+
+/**
+ * Lists the lines that none of `steps` is known to use, such as an added one. They belong beside
+ * every edited step, or beside every step if none is edited.
+ */
+export function listUnassignedLines(step, steps, resolvedLines) {
+  if (!step.isEdited && steps.some((other) => other.isEdited)) return [];
+  const stepLines = listStepLines(step, resolvedLines);
+  return resolvedLines.filter(
+    (line) =>
+      !stepLines.includes(line) && !steps.some((other) => other.uses.includes(line.ingredientId)),
+  );
+}
+
 export function getRemainingSeconds(endsAtMs, nowMs) {
   return Math.max(0, Math.ceil((endsAtMs - nowMs) / 1000));
 }

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { WIDE_LAYOUT_WIDTH } from '../constants/layout.js';
+import { SHORT_LAYOUT_HEIGHT, WIDE_LAYOUT_WIDTH } from '../constants/layout.js';
 
 /** `textWidth` is the usable width divided by the font scale: large text needs a narrow layout. */
 export function useLayout() {
@@ -14,6 +14,7 @@ export function useLayout() {
     height: window.height,
     fontScale: window.fontScale,
     textWidth,
+    isShort: window.height < SHORT_LAYOUT_HEIGHT,
     isWide: textWidth >= WIDE_LAYOUT_WIDTH,
   };
 }

@@ -41,10 +41,10 @@ export function createActions({ userStore, viewStore, backupFiles, createId }) {
     showMessage({ textKey, values: { name }, action: { labelKey: 'common.undo', onPress: undo } });
   }
 
-  function deleteWithUndo(kind, id) {
+  function deleteWithUndo(kind, id, textKey = 'common.deleted', name = null) {
     const record = selectLiveRecord(userStore.getState(), kind, id);
     deleteRecords(kind, [id]);
-    offerUndo('common.deleted', record.name, () => saveOrReport(kind, [record]));
+    offerUndo(textKey, name ?? record.name, () => saveOrReport(kind, [record]));
   }
 
   function saveWithId(kind, fields) {
@@ -81,7 +81,8 @@ export function createActions({ userStore, viewStore, backupFiles, createId }) {
       saveOrReport('partyItems', [{ recipeId, glasses: DEFAULT_PARTY_GLASSES }]);
     },
     setPartyGlasses: (recipeId, glasses) => saveOrReport('partyItems', [{ recipeId, glasses }]),
-    removeFromParty: (recipeId) => deleteRecords('partyItems', [recipeId]),
+    removeFromParty: (recipeId, name) =>
+      deleteWithUndo('partyItems', recipeId, 'party.removed', name),
 
     saveNote(recipeId, text) {
       if (text !== '') return saveRecords('notes', [{ recipeId, text }]);

@@ -22,7 +22,7 @@ export function createViewStore(now) {
     toggleStyle: (style) => set({ filters: toggleFilterValue(get().filters, 'styles', style) }),
     resetView: () => set(INITIAL_STATE),
 
-    /** `message` is `{ textKey, values, action: { labelKey, onPress } }`. */
+    /** `message` is `{ textKey, values, action: { labelKey, onPress }, durationMs }`. */
     showMessage: (message) => set({ message: { ...message, shownAtMs: now() } }),
     dismissMessage: () => set({ message: null }),
 
@@ -40,6 +40,8 @@ export function createViewStore(now) {
       get().showMessage({
         textKey: 'timer.finishedMessage',
         values: { step: dueTimer.stepIndex + 1 },
+        action: { labelKey: 'common.dismiss' },
+        durationMs: Infinity,
       });
     },
     removeFinishedTimers: (recipeId) =>

@@ -84,9 +84,16 @@ test('switching Pregnancy off keeps imitation spirits avoided', async ({ app }) 
   await app.open('/settings/avoid', { avoidedFlags: [{ flag: 'trace-alcohol' }] });
   await app.tap('Pregnancy', 'switch');
   await app.tap('Pregnancy', 'switch');
+  await app.tapInDialog('Stop avoiding');
 
   await expect(app.getControl('checkbox', 'Caffeine')).not.toBeChecked();
   await expect(app.getControl('switch', 'No imitation spirits')).toBeChecked();
+});
+
+test('Ingredient Detail lists no avoided substitute', async ({ app }) => {
+  await app.open('/ingredient/milk', { avoidedFlags: [{ flag: 'tree-nuts' }] });
+  await expect(app.getControl('button', 'Oat milk')).toBeVisible();
+  await expect(app.getControl('button', 'Almond milk')).toBeHidden();
 });
 
 test('an avoided garnish says to leave it out', async ({ app }) => {

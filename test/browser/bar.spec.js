@@ -88,6 +88,13 @@ test('a tick that makes the first drink moves no row of the checklist', async ({
   expect(await row.boundingBox()).toEqual(boxBefore);
 });
 
+test('a plural that matches no ingredient suggests the singular', async ({ app }) => {
+  await app.open('/bar');
+  await app.searchFor('strawberries');
+  await app.tap('Strawberry');
+  await expect(app.getControl('checkbox', 'Strawberry')).toBeVisible();
+});
+
 test('Clear bar asks first', async ({ app }) => {
   await app.open('/bar', { bar: toBarRecords(['lemon', 'sugar']) });
   await app.tap('Clear bar');

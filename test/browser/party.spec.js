@@ -71,6 +71,16 @@ test('fizz and ice go in last', async ({ app }) => {
   ]);
 });
 
+test('a drink that cannot wait has nothing to make ahead', async ({ app }) => {
+  await app.open('/bar/party', { partyItems: [{ recipeId: 'affogato', glasses: 8 }] });
+  await expect(app.getLine('Espresso', 'Make to order')).toBeVisible();
+});
+
+test('many spoons of a dry ingredient are shown by weight', async ({ app }) => {
+  await app.open('/bar/party', { partyItems: [{ recipeId: 'masala-chai', glasses: 200 }] });
+  await expect(getTotal(app, 'Sugar')).toContainText(/\d kg/);
+});
+
 test('more than 200 glasses is refused inline', async ({ app }) => {
   await app.open('/bar/party', { partyItems: IFTAR_ITEMS });
   await app.fillField('Glasses of Ayran', '201');

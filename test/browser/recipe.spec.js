@@ -96,6 +96,47 @@ test('Discard asks, then deletes the adaptation', async ({ app }) => {
   await expect(app.getLine('Lime juice')).toContainText('30 ml');
 });
 
+test('a step that still names a removed ingredient says so, also in Cook Mode', async ({ app }) => {
+  await app.open('/recipe/virgin-mojito/adapt');
+  await app.tap('Remove Simple syrup');
+  await app.tap('Save');
+  await expect(app.getText('Not in your version: simple syrup')).toBeVisible();
+
+  await app.tap('Start mixing');
+  await app.getControl('button', 'Next').waitFor();
+  await expect(app.getText('Not in your version: simple syrup')).toBeVisible();
+});
+
+test.describe('with 30 ml of espresso added', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.open('/recipe/virgin-mojito/adapt');
+    await app.tap('Add ingredient');
+    await app.pickIngredient('Espresso');
+    await app.fillField('Amount of Espresso', '30');
+  });
+
+  test('Cook Mode shows the line although no step uses it', async ({ app }) => {
+    await app.tap('Save');
+    await app.tap('Start mixing');
+    await expect(app.getText('Also in your recipe')).toBeVisible();
+    await expect(app.getText('Espresso')).toBeVisible();
+  });
+
+  test('its caffeine is stated even if the line is optional', async ({ app }) => {
+    await app.tap('Espresso, options');
+    await app.tapInDialog('Optional', 'checkbox');
+    await app.tap('Save');
+    await expect(app.getText('Optional ingredients add 64 mg of caffeine.')).toBeVisible();
+  });
+});
+
+test('choosing another volume unit converts an untouched amount', async ({ app }) => {
+  await app.open('/recipe/virgin-mojito/adapt');
+  await app.tap('ml, unit of Lime juice');
+  await app.tapInDialog('tbsp', 'radio');
+  await expect(app.getControl('textbox', 'Amount of Lime juice')).toHaveValue('2');
+});
+
 test('a note over the limit is kept in the field but not saved', async ({ app }) => {
   await app.open('/recipe/virgin-mojito/note');
   await app.fillField('My note', 'a'.repeat(2001));

@@ -1,6 +1,6 @@
 // Android cannot read a value above 2 MB and caps its database at 6 MB; browsers allow 5 MiB.
 export const MAX_VALUE_BYTES = 1_900_000;
-export const MAX_TOTAL_BYTES = 4_500_000;
+const MAX_TOTAL_BYTES = 4_500_000;
 
 export function countUtf8Bytes(text) {
   return new TextEncoder().encode(text).length;

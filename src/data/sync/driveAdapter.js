@@ -9,7 +9,7 @@ import { compressText, decompressText } from './compression.js';
 import { SyncError } from './SyncError.js';
 
 const DRIVE_APP_DATA_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 // The library throws its own error codes from a name lookup, and HTTP errors from other requests.
 function isUnauthorized(error) {

@@ -99,7 +99,7 @@ export function BarScreen() {
         renderIngredient={renderRow}
         renderCaption={renderOwnedCount}
         ListHeaderComponent={listHeader}
-        ListEmptyComponent={<NoIngredientFound />}
+        ListEmptyComponent={<NoIngredientFound query={query} onSearch={setQuery} />}
         // Without this space, a short result list would pull the field back down.
         ListFooterComponent={query === '' ? null : <View style={{ height }} />}
       />

@@ -9,7 +9,7 @@ import { CheckMark } from '../../components/Row.js';
 import { Section } from '../../components/Section.js';
 import { Touchable } from '../../components/Touchable.js';
 import { GUTTER } from '../../constants/layout.js';
-import { useActions, useApp, useUserState } from '../../hooks/useApp.js';
+import { useActions, useApp, useUserState, useViewState } from '../../hooks/useApp.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { createThemedStyles } from '../../hooks/useTheme.js';

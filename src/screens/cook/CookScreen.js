@@ -4,9 +4,11 @@ import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText.js';
+import { AvoidNotice } from '../../components/AvoidNotice.js';
 import { Button } from '../../components/Button.js';
 import { Icon } from '../../components/Icon.js';
 import { NotFound } from '../../components/NotFound.js';
+import { OmittedNote } from '../../components/OmittedNote.js';
 import { Screen, ScreenFooter, ScrollColumn } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { MAX_SERVINGS } from '../../constants/limits.js';
@@ -83,8 +85,10 @@ function CookMode({ recipe, servings }) {
           >
             {stepText}
           </AppText>
+          <OmittedNote step={step} lines={lines} variant="titleMedium" />
+          {stepIndex === 0 && <AvoidNotice lines={lines} />}
           <StepTimers recipe={recipe} stepIndex={stepIndex} />
-          <StepIngredients step={step} lines={lines} servings={servings} />
+          <StepIngredients step={step} steps={recipe.steps} lines={lines} servings={servings} />
         </View>
       </ScrollColumn>
       <ScreenFooter>

@@ -5,27 +5,37 @@ import { AppDialog, DialogBody } from '../../components/AppDialog.js';
 import { AppText, Heading } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { LineList } from '../../components/LineList.js';
-import { listStepLines } from '../../domain/steps.js';
+import { listStepLines, listUnassignedLines } from '../../domain/steps.js';
 import { useLocale } from '../../hooks/useLocale.js';
 
-export function StepIngredients({ step, lines, servings }) {
+function LineGroup({ title, lines }) {
+  if (lines.length === 0) return null;
+  return (
+    <>
+      <Heading variant="labelLarge" color="onSurfaceVariant">
+        {title}
+      </Heading>
+      <LineList lines={lines} isLarge />
+    </>
+  );
+}
+
+export function StepIngredients({ step, steps, lines, servings }) {
   const { t } = useLocale();
   const [isShowingAll, setIsShowingAll] = useState(false);
   const stepLines = listStepLines(step, lines);
+  const unassignedLines = listUnassignedLines(step, steps, lines);
   return (
     <View style={styles.container}>
-      {stepLines.length > 0 && (
-        <>
-          <Heading variant="labelLarge" color="onSurfaceVariant">
-            {t(step.isEdited ? 'cook.remember' : 'cook.inThisStep')}
-          </Heading>
-          <LineList lines={stepLines} isLarge />
-          {servings > 1 && (
-            <AppText variant="bodySmall" color="onSurfaceVariant">
-              {t('cook.totalAmounts', { count: servings })}
-            </AppText>
-          )}
-        </>
+      <LineGroup title={t(step.isEdited ? 'cook.remember' : 'cook.inThisStep')} lines={stepLines} />
+      <LineGroup
+        title={t(stepLines.length > 0 ? 'cook.otherIngredients' : 'recipe.ingredients')}
+        lines={unassignedLines}
+      />
+      {servings > 1 && stepLines.length + unassignedLines.length > 0 && (
+        <AppText variant="bodySmall" color="onSurfaceVariant">
+          {t('cook.totalAmounts', { count: servings })}
+        </AppText>
       )}
       <Button
         mode="text"

@@ -10,11 +10,12 @@ import { createThemedStyles } from '../../hooks/useTheme.js';
 export function StepProgress({ recipe, stepIndex, servings }) {
   const styles = useStyles();
   const { t } = useLocale();
-  const { isWide, height } = useLayout();
+  const { isWide, isShort, height } = useLayout();
+  const hasLargePicture = isWide && !isShort;
   const stepCount = recipe.steps.length;
   // On a phone the picture gives way to the step text as the window gets shorter.
   const pictureStyle = {
-    width: isWide ? '100%' : Math.min(220, Math.max(88, (height - 400) * 0.4)),
+    width: hasLargePicture ? '100%' : Math.min(220, Math.max(88, (height - 400) * 0.4)),
   };
 
   return (
@@ -32,7 +33,7 @@ export function StepProgress({ recipe, stepIndex, servings }) {
           <View key={index} style={[styles.segment, index <= stepIndex && styles.reachedSegment]} />
         ))}
       </View>
-      <View style={isWide ? styles.progress : styles.row}>
+      <View style={hasLargePicture ? styles.progress : styles.row}>
         <RecipePicture imageAsset={recipe.imageAsset} style={[styles.picture, pictureStyle]} />
         <View style={styles.counter}>
           <AppText variant="titleMedium" color="onSurfaceVariant">

@@ -19,7 +19,7 @@ function AdaptationEditor({ recipe }) {
       baseRecipe={getRecipeVersion(recipe, 'original')}
       createInitialDraft={() => createDraft(recipe, format)}
       onSave={(fields) => ({ id: recipe.id, ...saveAdaptation(recipe.id, fields) })}
-      onDiscard={() => deleteAdaptation(recipe.id)}
+      onDiscard={recipe.original && (() => deleteAdaptation(recipe.id))}
     />
   );
 }

@@ -12,14 +12,16 @@ import { Touchable } from '../../components/Touchable.js';
 import { TOUCH_TARGET } from '../../constants/layout.js';
 import { moveItem, removeItem, replaceItem } from '../../domain/draft.js';
 import {
+  convertDraftLine,
   listLineUnits,
   setDraftLineText,
-  setDraftLineUnit,
   UNMEASURED_UNIT,
 } from '../../domain/draftLine.js';
 import { formatAmount } from '../../domain/formatAmount.js';
+import { useUserState } from '../../hooks/useApp.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useFormat } from '../../hooks/useLocale.js';
+import { selectAvoidedIds } from '../../store/selectors.js';
 
 // Widths at normal text size. With less room than this for the name, the amount wraps below it.
 const MIN_NAME_WIDTH = 170;
@@ -73,7 +75,9 @@ function AmountInput({ line, ingredient, isInvalid, onChange }) {
           values={listLineUnits(ingredient, displayUnit)}
           selectedValue={line.unit}
           getLabel={(unit) => t(`units.${unit}`, { count: 2 })}
-          onChange={(unit) => onChange(setDraftLineUnit(line, unit))}
+          onChange={(unit) =>
+            onChange(convertDraftLine(line, unit, { unit: displayUnit, language }))
+          }
           onDismiss={() => setIsChoosingUnit(false)}
         />
       )}
@@ -93,12 +97,14 @@ export const LineField = memo(function LineField({
   const format = useFormat();
   const { t, language, unit } = format;
   const { fontScale } = useLayout();
+  const isAvoided = useUserState((state) => selectAvoidedIds(state).has(ingredient.id));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const name = ingredient.name[language];
   const controlsWidth = (NUMBER_WIDTH + UNIT_WIDTH) * fontScale + FRAME_WIDTH + TOUCH_TARGET;
   const originalAmount = originalLine && formatAmount(originalLine, ingredient, format);
   const subtitleParts = [
+    isAvoided && t('line.avoided'),
     line.optional && t('line.optional'),
     originalAmount && t('editor.originalAmount', { amount: originalAmount }),
   ];

@@ -125,14 +125,14 @@ export function RecipeEditor({
             <FieldError message={footerError} />
           </View>
         )}
-        {onDiscard && (
+        {!draft.details && (
           <Button
             isLarge
             mode="outlined"
             color="error"
-            label={t('editor.discard')}
+            label={t(onDiscard ? 'editor.discard' : 'editor.discardDraft')}
             style={styles.discardButton}
-            onPress={() => setIsConfirmingDiscard(true)}
+            onPress={() => (onDiscard ? setIsConfirmingDiscard(true) : navigation.goBack())}
           />
         )}
         <Button isLarge label={t('common.save')} style={styles.saveButton} onPress={saveDraft} />

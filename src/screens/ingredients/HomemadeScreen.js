@@ -39,7 +39,7 @@ export function HomemadeScreen({ route, navigation }) {
         <Section title={t('recipe.ingredients')} action={<UnitSwitch />}>
           <LineList lines={lines} />
         </Section>
-        <StepList steps={homemade.steps} />
+        <StepList steps={homemade.steps} lines={lines} />
         <Notice
           tone="hint"
           icon="clock"

@@ -59,7 +59,9 @@ export function IngredientProfile({ ingredient, recipeCount }) {
   const navigation = useNavigation();
   const { isWide } = useLayout();
   const { ingredientsById, barIds, avoidedIds } = useUserState(selectMatch);
-  const substitutes = ingredient.substituteIds.map((id) => ingredientsById.get(id));
+  const substitutes = ingredient.substituteIds
+    .filter((id) => !avoidedIds.has(id))
+    .map((id) => ingredientsById.get(id));
   const columnStyle = [styles.column, isWide && styles.wideColumn];
 
   return (

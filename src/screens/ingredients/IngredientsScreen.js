@@ -68,7 +68,9 @@ export function IngredientsScreen() {
         ref={listRef}
         ingredients={ingredients}
         renderIngredient={renderRow}
-        ListEmptyComponent={<NoIngredientFound query={query} onCreate={setNewName} />}
+        ListEmptyComponent={
+          <NoIngredientFound query={query} onSearch={setQuery} onCreate={setNewName} />
+        }
       />
       {newName !== null && (
         <OwnIngredientDialog

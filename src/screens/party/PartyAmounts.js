@@ -36,12 +36,18 @@ export const PartyAmounts = memo(function PartyAmounts({ plan }) {
           title={recipe.name[language]}
           caption={t('party.glassCount', { count: glasses })}
         >
-          <BatchStage
-            title={t('party.ahead')}
-            hint={t(`party.aheadHint.${recipe.temperature}`)}
-            lines={aheadLines}
-          />
-          <BatchStage title={t('party.last')} hint={t('party.lastHint')} lines={lastLines} />
+          {recipe.madeToOrder ? (
+            <BatchStage title={t('party.toOrder')} hint={t('party.toOrderHint')} lines={lines} />
+          ) : (
+            <>
+              <BatchStage
+                title={t('party.ahead')}
+                hint={t(`party.aheadHint.${recipe.temperature}`)}
+                lines={aheadLines}
+              />
+              <BatchStage title={t('party.last')} hint={t('party.lastHint')} lines={lastLines} />
+            </>
+          )}
           <ContainsLine lines={lines} />
         </Section>
       ))}

@@ -43,7 +43,7 @@ export const PartyDrink = memo(function PartyDrink({ recipe, glasses }) {
           size={20}
           color="onSurfaceVariant"
           label={t('common.remove', { name })}
-          onPress={() => removeFromParty(recipe.id)}
+          onPress={() => removeFromParty(recipe.id, name)}
         />
       </View>
       <View style={styles.row}>

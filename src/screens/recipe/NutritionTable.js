@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText.js';
 import { Notice } from '../../components/Notice.js';
 import { Section } from '../../components/Section.js';
 import { formatNutrient, formatVolume } from '../../domain/formatAmount.js';
+import { computeOptionalCaffeineMg } from '../../domain/nutrition.js';
 import { useUserState } from '../../hooks/useApp.js';
 import { useFormat } from '../../hooks/useLocale.js';
 import { createThemedStyles } from '../../hooks/useTheme.js';
@@ -18,7 +19,9 @@ export const NutritionTable = memo(function NutritionTable({ recipe, lines }) {
   const styles = useStyles();
   const format = useFormat();
   const { t, language } = format;
-  const nutrition = useUserState(selectBook).getNutrition(recipe);
+  const book = useUserState(selectBook);
+  const nutrition = book.getNutrition(recipe);
+  const optionalCaffeineMg = Math.round(computeOptionalCaffeineMg(recipe, book.ingredientsById));
 
   const cells = [
     ...NUTRIENT_ORDER.map((nutrient) => [
@@ -46,6 +49,9 @@ export const NutritionTable = memo(function NutritionTable({ recipe, lines }) {
           </View>
         ))}
       </View>
+      {optionalCaffeineMg > 0 && (
+        <AppText>{t('nutrition.optionalCaffeine', { count: optionalCaffeineMg })}</AppText>
+      )}
       <AppText variant="bodySmall" color="onSurfaceVariant">
         {t('nutrition.method')}
       </AppText>

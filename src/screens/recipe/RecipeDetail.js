@@ -68,7 +68,7 @@ export function RecipeDetail({ recipe }) {
   );
   const summary = (
     <View>
-      <RecipeSummary recipe={recipe} />
+      <RecipeSummary recipe={recipe} showsOriginal={version === 'original'} />
       <ContainsLine lines={lines} />
     </View>
   );
@@ -83,7 +83,7 @@ export function RecipeDetail({ recipe }) {
         onServingsChange={setChosenServings}
       />
       <Deferred>
-        <StepList steps={shownRecipe.steps} />
+        <StepList steps={shownRecipe.steps} lines={lines} />
       </Deferred>
     </>
   );

@@ -81,13 +81,15 @@ function getNameVariant(name, columnWidth) {
   return fitsHeadline ? 'headlineMedium' : 'titleLarge';
 }
 
-export const RecipeSummary = memo(function RecipeSummary({ recipe }) {
+export const RecipeSummary = memo(function RecipeSummary({ recipe, showsOriginal }) {
   const styles = useStyles();
   const { t, language } = useLocale();
-  const { isWide, textWidth } = useLayout();
+  const { isWide, isShort, textWidth } = useLayout();
   const isMakeable = useUserState((state) => selectMatch(state).makeableIds.has(recipe.id));
 
   const name = recipe.name[language];
+  // The badge follows the adaptation, whichever version is shown.
+  const badgeTextKey = showsOriginal ? 'recipe.canMakeMine' : 'common.canMake';
   const equipment = recipe.equipment.map((item) => t(`equipment.${item}`)).join(', ');
   const stylePills = (
     <PillList
@@ -99,11 +101,11 @@ export const RecipeSummary = memo(function RecipeSummary({ recipe }) {
 
   return (
     <View style={styles.summary}>
-      {isWide || textWidth < MIN_SIDE_BY_SIDE_WIDTH ? (
+      {(isWide && !isShort) || textWidth < MIN_SIDE_BY_SIDE_WIDTH ? (
         <>
           <View>
             <RecipePicture imageAsset={recipe.imageAsset} label={name} style={styles.fullPicture} />
-            {isMakeable && <CanMakeBadge style={styles.overlaidBadge} />}
+            {isMakeable && <CanMakeBadge textKey={badgeTextKey} style={styles.overlaidBadge} />}
           </View>
           <View style={styles.titleRow}>
             <Heading level={1} variant="headlineMedium">
@@ -119,8 +121,11 @@ export const RecipeSummary = memo(function RecipeSummary({ recipe }) {
             <RecipePicture imageAsset={recipe.imageAsset} label={name} style={styles.halfPicture} />
           </View>
           <View style={styles.half}>
-            {isMakeable && <CanMakeBadge />}
-            <Heading level={1} variant={getNameVariant(name, textWidth / 2 - 24)}>
+            {isMakeable && <CanMakeBadge textKey={badgeTextKey} />}
+            <Heading
+              level={1}
+              variant={isShort ? 'titleLarge' : getNameVariant(name, textWidth / 2 - 24)}
+            >
               {name}
             </Heading>
             {stylePills}

@@ -1,7 +1,8 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 
 import { AppText } from '../../components/AppText.js';
 import { ChipGroup } from '../../components/ChipGroup.js';
+import { ConfirmDialog } from '../../components/ConfirmDialog.js';
 import { IngredientChips } from '../../components/IngredientChips.js';
 import { Notice } from '../../components/Notice.js';
 import { RowGroup } from '../../components/Row.js';
@@ -25,6 +26,12 @@ export function AvoidScreen() {
   const ingredients = useUserState(selectSortedIngredients);
   const avoidedFlags = useUserState(selectAvoidedFlags);
   const avoidedIngredientIds = useUserState(selectAvoidedIngredientIds);
+  const [flagsToRemove, setFlagsToRemove] = useState(null);
+
+  function removeFlags() {
+    setFlagsAvoided(flagsToRemove, false);
+    setFlagsToRemove(null);
+  }
 
   const flagChipProps = {
     selectedValues: [...avoidedFlags],
@@ -47,7 +54,9 @@ export function AvoidScreen() {
               title={t(`avoidPresets.${preset}`)}
               subtitle={capitalise(joinFlags(flags, t), language)}
               isOn={flags.every((flag) => avoidedFlags.has(flag))}
-              onChange={(isOn) => setFlagsAvoided(isOn ? flags : listRemovableFlags(flags), isOn)}
+              onChange={(isOn) =>
+                isOn ? setFlagsAvoided(flags, true) : setFlagsToRemove(listRemovableFlags(flags))
+              }
             />
           ))}
         </RowGroup>
@@ -69,6 +78,15 @@ export function AvoidScreen() {
         />
         <Notice text={t('avoid.disclaimer')} />
       </ScrollColumn>
+      {flagsToRemove && (
+        <ConfirmDialog
+          title={t('avoid.removeTitle')}
+          text={capitalise(joinFlags(flagsToRemove, t), language)}
+          confirmLabel={t('avoid.remove')}
+          onConfirm={removeFlags}
+          onCancel={() => setFlagsToRemove(null)}
+        />
+      )}
     </Screen>
   );
 }

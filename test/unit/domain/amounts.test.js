@@ -9,12 +9,13 @@ import { createFormat } from '../../fixtures/format.js';
 import { assertProperty } from '../../fixtures/scenarios.js';
 
 const SALT = createIngredient('salt', { gramsPerUnit: { pinch: 0.4 } });
+const VINEGAR = createIngredient('vinegar');
 const languageArbitrary = fc.constantFrom('en', 'tr');
 const valueArbitrary = fc.integer({ min: 1, max: 100_000 }).map((hundredths) => hundredths / 100);
 
-function formatScaled(value, unit, { factor = 1, ...formatOptions }) {
-  const line = scaleLine(createLine('salt', value, unit), factor);
-  return formatAmount(line, SALT, createFormat(formatOptions));
+function formatScaled(value, unit, { factor = 1, ingredient = VINEGAR, ...formatOptions }) {
+  const line = scaleLine(createLine(ingredient.id, value, unit), factor);
+  return formatAmount(line, ingredient, createFormat(formatOptions));
 }
 
 describe('formatAmount', () => {
@@ -34,7 +35,8 @@ describe('formatAmount', () => {
     [1, 'slice', { factor: 0.5 }, '½ slice'],
     [2, 'tsp', { unit: 'oz' }, '2 tsp'],
     [2, 'tsp', { factor: 200, usesLargeUnits: true }, '2 litres'],
-    [1, 'pinch', { factor: 50 }, '20 g'],
+    [1, 'pinch', { factor: 50, ingredient: SALT }, '20 g'],
+    [1, 'tsp', { factor: 50, ingredient: SALT }, '250 g'],
     [100, 'g', { factor: 12, usesLargeUnits: true }, '1.2 kg'],
     [1005, 'ml', { usesLargeUnits: true }, '1 litre'],
     [1440, 'ml', { usesLargeUnits: true, language: 'tr' }, '1,44 litre'],

@@ -1,0 +1,2 @@
+/** A phone gives no notice before it closes an app. */
+export function useUnloadWarning() {}

@@ -28,7 +28,11 @@ export function AppDialog({ title, onDismiss, actions, isTall, children }) {
             onDismiss={onDismiss}
             overlayAccessibilityLabel={t('common.dismissDialog')}
             style={styles.wrapper}
-            contentContainerStyle={[styles.card, isTall && styles.tallCard, { width }]}
+            contentContainerStyle={[
+              styles.card,
+              isTall ? styles.tallCard : styles.contentSizedCard,
+              { width },
+            ]}
           >
             <View style={styles.titleRow}>
               <Heading variant="titleLarge" style={styles.title}>
@@ -72,12 +76,12 @@ const useStyles = createThemedStyles((colors) => ({
     alignSelf: 'center',
     justifyContent: 'flex-start',
     flexShrink: 1,
-
-    maxHeight: '100%',
     paddingBottom: 12,
     borderRadius: 24,
     backgroundColor: colors.surface,
   },
+  contentSizedCard: { maxHeight: '100%' },
+  // No `maxHeight`: Yoga centres a view incorrectly when a percentage clamps its `height`.
   tallCard: { height: 720 },
   titleRow: {
     flexDirection: 'row',

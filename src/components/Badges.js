@@ -20,11 +20,11 @@ export function CanMakeBadge({ textKey = 'common.canMake', style }) {
 }
 
 /** A row of read-only pills. `tints` maps a value to its fill. */
-export function PillList({ values, getLabel, tints }) {
+export function PillList({ values, getLabel, tints, style }) {
   const styles = useStyles();
   if (values.length === 0) return null;
   return (
-    <View style={styles.pills}>
+    <View style={[styles.pills, style]}>
       {values.map((value) => (
         <View key={value} style={[styles.pill, tints && { backgroundColor: tints[value] }]}>
           <AppText variant="labelMedium" color={tints ? 'onPill' : 'onSurface'}>

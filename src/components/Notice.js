@@ -46,10 +46,10 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 6,
     borderRadius: CARD_RADIUS,
   },
+  // No `flexShrink`: Yoga sets `flexBasis` to 0 on a sole flexible child that grows and shrinks.
   message: {
     flexDirection: 'row',
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: 190,
     gap: 10,
     paddingHorizontal: 8,

@@ -59,5 +59,6 @@ export function ResultsBar({ count }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginRight: -8 },
-  count: { flexGrow: 1 },
+  // Yoga sets `flexBasis` to 0 on a sole flexible child that grows and shrinks.
+  count: { flexGrow: 1, flexShrink: 0 },
 });

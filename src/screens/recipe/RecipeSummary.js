@@ -87,6 +87,7 @@ export const RecipeSummary = memo(function RecipeSummary({ recipe, showsOriginal
   const { isWide, isShort, textWidth } = useLayout();
   const isMakeable = useUserState((state) => selectMatch(state).makeableIds.has(recipe.id));
 
+  const isStacked = (isWide && !isShort) || textWidth < MIN_SIDE_BY_SIDE_WIDTH;
   const name = recipe.name[language];
   // The badge follows the adaptation, whichever version is shown.
   const badgeTextKey = showsOriginal ? 'recipe.canMakeMine' : 'common.canMake';
@@ -96,19 +97,20 @@ export const RecipeSummary = memo(function RecipeSummary({ recipe, showsOriginal
       values={recipe.styles}
       tints={STYLE_COLORS}
       getLabel={(style) => t(`styles.${style}`)}
+      style={isStacked && styles.titlePills}
     />
   );
 
   return (
     <View style={styles.summary}>
-      {(isWide && !isShort) || textWidth < MIN_SIDE_BY_SIDE_WIDTH ? (
+      {isStacked ? (
         <>
           <View>
             <RecipePicture imageAsset={recipe.imageAsset} label={name} style={styles.fullPicture} />
             {isMakeable && <CanMakeBadge textKey={badgeTextKey} style={styles.overlaidBadge} />}
           </View>
           <View style={styles.titleRow}>
-            <Heading level={1} variant="headlineMedium">
+            <Heading level={1} variant="headlineMedium" style={styles.title}>
               {name}
             </Heading>
             {stylePills}
@@ -158,6 +160,9 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'space-between',
     gap: 8,
   },
+  title: { flexGrow: 1000 },
+  // At exactly their content width, a floating-point error in Yoga can wrap the last pill.
+  titlePills: { flexGrow: 1 },
   factList: { gap: 8, marginTop: 'auto', paddingVertical: 4 },
   factTiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   fact: { flexDirection: 'row', alignItems: 'center', gap: 8, maxWidth: '100%' },

@@ -20,8 +20,14 @@ import { Icon } from './Icon.js';
 import { IngredientThumbnail } from './Pictures.js';
 import { Row, RowGroup } from './Row.js';
 
-// Below this text width, the amount moves under the name.
-const MIN_SIDE_BY_SIDE_WIDTH = 280;
+const MIN_AMOUNT_COLUMN_WIDTH = 375;
+const MIN_AMOUNT_BESIDE_NAME_WIDTH = 280;
+
+/** A narrower row gives the width to its notes, and then to its name. */
+function getAmountPosition(textWidth) {
+  if (textWidth >= MIN_AMOUNT_COLUMN_WIDTH) return 'column';
+  return textWidth >= MIN_AMOUNT_BESIDE_NAME_WIDTH ? 'besideName' : 'below';
+}
 
 function selectPreparableIngredient(state, line) {
   if (line.status !== 'missing') return undefined;
@@ -73,7 +79,7 @@ const LineRow = memo(function LineRow({ line, isLarge, isInset = true, usesLarge
   const navigation = useNavigation();
   const format = useFormat();
   const { t, language } = format;
-  const isSideBySide = useLayout().textWidth >= MIN_SIDE_BY_SIDE_WIDTH;
+  const amountPosition = getAmountPosition(useLayout().textWidth);
   const preparableIngredient = useUserState((state) => selectPreparableIngredient(state, line));
   const isOnShoppingList = useUserState((state) =>
     selectShoppingIds(state).has(line.usedIngredient?.id),
@@ -90,7 +96,7 @@ const LineRow = memo(function LineRow({ line, isLarge, isInset = true, usesLarge
       line={line}
       usesLargeUnits={usesLargeUnits}
       variant={isLarge ? 'titleLarge' : 'labelLarge'}
-      style={isSideBySide && styles.amount}
+      style={amountPosition !== 'below' && styles.amount}
     />
   );
   const openIngredient = () =>
@@ -105,8 +111,13 @@ const LineRow = memo(function LineRow({ line, isLarge, isInset = true, usesLarge
       leading={<IngredientThumbnail ingredient={line.ingredient} />}
       title={line.ingredient.name[language]}
       subtitle={subtitleParts.filter(Boolean).join(' · ') || null}
-      value={isSideBySide && amount}
-      trailing={!isLarge && <StatusIcon line={line} />}
+      value={amountPosition === 'besideName' && amount}
+      trailing={
+        <>
+          {amountPosition === 'column' && amount}
+          {!isLarge && <StatusIcon line={line} />}
+        </>
+      }
       onPress={isLarge ? undefined : openIngredient}
     >
       <LineNote
@@ -122,7 +133,7 @@ const LineRow = memo(function LineRow({ line, isLarge, isInset = true, usesLarge
           text={t('line.makeItYourself', { name: getInlineName(preparableIngredient, language) })}
         />
       )}
-      {!isSideBySide && amount}
+      {amountPosition === 'below' && amount}
     </Row>
   );
 });
@@ -148,5 +159,5 @@ export function LineList({
 
 const styles = StyleSheet.create({
   note: { flexDirection: 'row', gap: 4 },
-  amount: { maxWidth: '50%', textAlign: 'right' },
+  amount: { maxWidth: '40%', textAlign: 'right' },
 });

@@ -31,10 +31,8 @@ function BestBasket({ ingredients, recipes }) {
         <View style={styles.basketItems}>
           {ingredients.map((ingredient) => (
             <View key={ingredient.id} style={styles.basketItem}>
-              <IngredientThumbnail ingredient={ingredient} size={64} />
-              <AppText variant="labelLarge" style={styles.basketName}>
-                {ingredient.name[language]}
-              </AppText>
+              <IngredientThumbnail ingredient={ingredient} />
+              <AppText variant="titleSmall">{ingredient.name[language]}</AppText>
             </View>
           ))}
         </View>
@@ -112,7 +110,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: CARD_RADIUS,
     backgroundColor: colors.tertiaryContainer,
   },
-  basketItems: { flexDirection: 'row', gap: 8 },
-  basketItem: { flex: 1, alignItems: 'center', gap: 6 },
-  basketName: { textAlign: 'center' },
+  basketItems: { gap: 8 },
+  basketItem: { flexDirection: 'row', alignItems: 'center', gap: 12 },
 }));

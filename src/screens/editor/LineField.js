@@ -130,7 +130,7 @@ export const LineField = memo(function LineField({
           aria-label={t('editor.lineOptions', { name })}
           leading={<IngredientThumbnail ingredient={ingredient} size={44} />}
           title={name}
-          subtitle={subtitleParts.filter(Boolean).join(' · ') || null}
+          subtitle={subtitleParts.filter(Boolean).join('\n') || null}
           trailing={<Icon name="more" size={16} color="onSurfaceVariant" />}
           style={[styles.ingredient, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
           onPress={() => setIsMenuOpen(true)}

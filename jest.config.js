@@ -21,6 +21,7 @@ function createPhoneProject(platform) {
 }
 
 export default {
+  maxWorkers: '100%',
   // The first render of the app transforms React Native, which is slow on a cold cache.
   testTimeout: 120_000,
   projects: [

@@ -1,7 +1,8 @@
+import * as v from 'valibot';
+
 import { FORMAT_VERSION } from '../../domain/records/kinds.js';
 import { parseRecordLists, toRecordLists } from '../../domain/records/recordMaps.js';
 import { countUtf8Bytes } from '../storage/capacity.js';
-import * as v from '../../domain/records/valibot.js';
 
 export const MAX_BACKUP_BYTES = 10_000_000;
 export const BACKUP_MIME_TYPE = 'application/json';

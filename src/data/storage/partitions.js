@@ -5,10 +5,11 @@
 // - mergeData(userData, data, baseData) returns `userData` with stored data merged in;
 //   `baseData` is what the key held at its previous read or write.
 
+import * as v from 'valibot';
+
 import { KIND_NAMES, RECORD_KINDS } from '../../domain/records/kinds.js';
 import { mergeRecordList } from '../../domain/records/merge.js';
 import { cloudSchema, lostNotesSchema, settingsSchema } from '../../domain/records/userData.js';
-import * as v from '../../domain/records/valibot.js';
 
 export const KEY_PREFIX = 'ferah/';
 export const SETTINGS_KEY = `${KEY_PREFIX}settings`;

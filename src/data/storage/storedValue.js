@@ -1,9 +1,10 @@
 // A stored value is the JSON of `{ format, generation, data }`. Erasing raises the generation,
 // which invalidates every older value with one write.
 
+import * as v from 'valibot';
+
 import { FORMAT_VERSION } from '../../domain/records/kinds.js';
 import { KEY_PREFIX, PARTITIONS } from './partitions.js';
-import * as v from '../../domain/records/valibot.js';
 
 const QUARANTINE_PREFIX = `${KEY_PREFIX}quarantine/`;
 

@@ -1,8 +1,9 @@
 // Names and contents of cloud entries. An entry is written once and never modified.
 
+import * as v from 'valibot';
+
 import { FORMAT_VERSION } from '../../domain/records/kinds.js';
 import { parseRecordLists, toRecordLists } from '../../domain/records/recordMaps.js';
-import * as v from '../../domain/records/valibot.js';
 
 export const HOME_PREFIX = 'home-';
 export const ERASE_PREFIX = 'erase-';

@@ -1,7 +1,8 @@
 // `context` is `{ nowMs, createId }` throughout this module.
 
+import * as v from 'valibot';
+
 import { RECORD_KINDS } from './kinds.js';
-import * as v from './valibot.js';
 
 const MAX_REVISION_COUNT = 16;
 

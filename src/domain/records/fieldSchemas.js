@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import {
   MAX_AMOUNT_ML,
   MAX_COUNT,
@@ -7,7 +9,6 @@ import {
   MAX_STEP_LENGTH,
 } from '../../constants/limits.js';
 import { UNIT_LABELS } from '../../constants/units.js';
-import * as v from './valibot.js';
 
 const MAX_ID_LENGTH = 200;
 

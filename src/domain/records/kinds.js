@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { CONTAINS_FLAGS } from '../../constants/flags.js';
 import {
   MAX_NOTE_LENGTH,
@@ -24,7 +26,6 @@ import {
   stepsSchema,
   timestampSchema,
 } from './fieldSchemas.js';
-import * as v from './valibot.js';
 
 /** Version of stored values, cloud snapshots and backup files. */
 export const FORMAT_VERSION = 1;

@@ -1,9 +1,10 @@
 // In memory, records are `{ [kind]: { [key]: record } }`. Serialised, they are `{ [kind]: record[] }`.
 
+import * as v from 'valibot';
+
 import { idSchema } from './fieldSchemas.js';
 import { KIND_NAMES, RECORD_KINDS } from './kinds.js';
 import { mergeRecordList } from './merge.js';
-import * as v from './valibot.js';
 
 /** Returns `{ [kind]: getValue(kind) }` for every kind. */
 export function mapKinds(getValue) {

@@ -1,8 +1,9 @@
+import * as v from 'valibot';
+
 import { DISPLAY_UNITS } from '../../constants/units.js';
 import { APPEARANCES, LANGUAGES } from '../../constants/vocabulary.js';
 import { idSchema, timestampSchema } from './fieldSchemas.js';
 import { createEmptyRecords } from './recordMaps.js';
-import * as v from './valibot.js';
 
 export const settingsSchema = v.object({
   appearance: v.picklist(APPEARANCES),

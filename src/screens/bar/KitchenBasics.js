@@ -81,6 +81,7 @@ export function KitchenBasics() {
         renderItem={renderColumn}
         initialNumToRender={Math.ceil(width / MIN_COLUMN_WIDTH)}
         keyboardShouldPersistTaps="handled"
+        windowSize={2}
         showsHorizontalScrollIndicator={false}
         style={styles.list}
         contentContainerStyle={styles.content}

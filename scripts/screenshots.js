@@ -56,7 +56,7 @@ const SHEETS = {
 };
 
 async function captureScreen(app, path) {
-  await app.open(path, RECORDS);
+  await app.openPath(path, RECORDS);
   await app.page.getByRole('button').first().waitFor();
   await app.page.waitForLoadState('networkidle');
   return app.page.screenshot();

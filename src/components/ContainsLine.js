@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ALLERGEN_FLAGS } from '../constants/flags.js';
 import { TOUCH_TARGET } from '../constants/layout.js';
 import { getContents } from '../domain/lines.js';
-import { capitalise, describeContents, joinInlineNames } from '../domain/lineText.js';
+import { capitaliseText, describeContents, joinInlineNames } from '../domain/lineText.js';
 import { useLocale } from '../hooks/useLocale.js';
 import { AppDialog, DialogBody } from './AppDialog.js';
 import { AppText, Heading } from './AppText.js';
@@ -35,7 +35,7 @@ function ContentsDialog({ lines, onDismiss }) {
         {flags.map(({ flag, sources }) => (
           <Explanation
             key={flag}
-            title={capitalise(t(`flags.${flag}`), language)}
+            title={capitaliseText(t(`flags.${flag}`), language)}
             sources={sources}
             text={t(`flagReasons.${ALLERGEN_FLAGS.includes(flag) ? 'allergen' : flag}`)}
           />

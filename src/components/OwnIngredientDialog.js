@@ -5,7 +5,7 @@ import { MAX_NAME_LENGTH } from '../constants/limits.js';
 import { INGREDIENT_CATEGORIES } from '../constants/vocabulary.js';
 import { validateText } from '../domain/draft.js';
 import { toggleValue } from '../domain/filters.js';
-import { capitalise } from '../domain/lineText.js';
+import { capitaliseText } from '../domain/lineText.js';
 import { useActions } from '../hooks/useApp.js';
 import { useLocale } from '../hooks/useLocale.js';
 import { AppDialog, DialogBody } from './AppDialog.js';
@@ -68,7 +68,7 @@ export function OwnIngredientDialog({ initialFields, onSaved, onDismiss }) {
           title={t('ownIngredient.contains')}
           values={CONTAINS_FLAGS}
           selectedValues={fields.contains}
-          getLabel={(flag) => capitalise(t(`flags.${flag}`), language)}
+          getLabel={(flag) => capitaliseText(t(`flags.${flag}`), language)}
           onToggle={(flag) => updateFields({ contains: toggleValue(fields.contains, flag) })}
         />
         <SwitchRow

@@ -18,7 +18,7 @@ export function joinInlineNames(ingredients, language) {
   return ingredients.map((ingredient) => getInlineName(ingredient, language)).join(', ');
 }
 
-export function capitalise(text, language) {
+export function capitaliseText(text, language) {
   return text.charAt(0).toLocaleUpperCase(language) + text.slice(1);
 }
 

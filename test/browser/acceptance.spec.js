@@ -4,10 +4,10 @@ import { expect, test } from './support/test.js';
 const MOJITO_IDS = ['mint', 'lime-juice', 'simple-syrup', 'soda-water'];
 
 async function filterByEasyAndFiveMinutes(app, ...otherChipNames) {
-  await app.tap('Filter');
+  await app.tapControl('Filter');
   for (const name of ['Easy', ...otherChipNames]) await app.tapInDialog(name, 'checkbox');
   await app.getControl('slider', 'Maximum prep time').press('Home');
-  await app.tap(/^Apply/);
+  await app.tapControl(/^Apply/);
 }
 
 test.describe(() => {
@@ -18,7 +18,7 @@ test.describe(() => {
     page,
     context,
   }) => {
-    await app.open('/tips');
+    await app.openPath('/tips');
     await app.waitUntilCached();
     await context.setOffline(true);
     await page.goto('/');
@@ -31,7 +31,7 @@ test.describe(() => {
 });
 
 test('2. ticking every required ingredient makes a recipe makeable', async ({ app }) => {
-  await app.open('/bar');
+  await app.openPath('/bar');
   await app.toggleInBar('Fresh mint', 'Lime juice', 'Simple syrup', 'Soda water');
 
   await expect(app.getMakeableTile('Virgin Mojito')).toBeVisible();
@@ -41,7 +41,7 @@ test('2. ticking every required ingredient makes a recipe makeable', async ({ ap
 });
 
 test('3. unticking a required ingredient removes the recipe from Makeable now', async ({ app }) => {
-  await app.open('/bar', { bar: toBarRecords(MOJITO_IDS) });
+  await app.openPath('/bar', { bar: toBarRecords(MOJITO_IDS) });
   await expect(app.getMakeableTile('Virgin Mojito')).toBeVisible();
 
   await app.toggleInBar('Fresh mint');
@@ -50,7 +50,7 @@ test('3. unticking a required ingredient removes the recipe from Makeable now', 
 });
 
 test('4. a substitute makes the recipe makeable and marks its line', async ({ app }) => {
-  await app.open('/bar', {
+  await app.openPath('/bar', {
     bar: toBarRecords(['mint', 'lime-juice', 'agave-syrup', 'soda-water']),
   });
 
@@ -66,13 +66,13 @@ test.describe(() => {
   test('5. filters that match nothing show the message, and Reset restores the list', async ({
     app,
   }) => {
-    await app.open('/?catalogue=slow');
+    await app.openPath('/?catalogue=slow');
     const fullCountText = await app.getText(/^\d+ drinks$/).textContent();
 
     await filterByEasyAndFiveMinutes(app);
     await expect(app.getText('No drinks match these filters')).toBeVisible();
 
-    await app.tap('Reset');
+    await app.tapControl('Reset');
     await expect(app.getText(fullCountText)).toBeVisible();
   });
 
@@ -80,11 +80,11 @@ test.describe(() => {
     app,
     page,
   }) => {
-    await app.open('/settings?cloud=signed-out');
-    await app.tap('Cloud sync', 'switch');
+    await app.openPath('/settings?cloud=signed-out');
+    await app.tapControl('Cloud sync', 'switch');
     await app.openTab('Discover');
 
-    await app.tap('Favourite: Affogato', 'checkbox');
+    await app.tapControl('Favourite: Affogato', 'checkbox');
     await page.reload();
 
     await expect(app.getControl('checkbox', 'Favourite: Affogato')).toBeChecked();
@@ -96,7 +96,7 @@ test.describe(() => {
 });
 
 test('the empty-filter message also appears on the real catalogue', async ({ app }) => {
-  await app.open();
+  await app.openPath();
 
   await filterByEasyAndFiveMinutes(app, 'Hot', 'Flute');
 
@@ -105,30 +105,30 @@ test('the empty-filter message also appears on the real catalogue', async ({ app
 });
 
 test('6. two Surprise Me picks meet the filters and differ', async ({ app }) => {
-  await app.open();
+  await app.openPath();
   await app.applyFilters('Easy', 'Tulip glass');
 
   const pickedNames = [];
   for (let pickIndex = 0; pickIndex < 2; pickIndex += 1) {
-    await app.tap('Surprise Me');
+    await app.tapControl('Surprise Me');
     await expect(app.getText('Easy')).toBeVisible();
     await expect(app.getText('Tulip glass')).toBeVisible();
     pickedNames.push(await app.getTitle().textContent());
-    await app.tap('Go back');
+    await app.tapControl('Go back');
   }
 
   expect(pickedNames[0]).not.toBe(pickedNames[1]);
 });
 
 test('7. 60 ml shows as 2 oz, and as 4 oz for two servings', async ({ app }) => {
-  await app.open('/recipe/cinderella');
+  await app.openPath('/recipe/cinderella');
   const getAmount = (text) => app.getLine('Orange juice').getByText(text, { exact: true });
   await expect(getAmount('60 ml')).toBeVisible();
 
-  await app.tap('oz', 'radio');
+  await app.tapControl('oz', 'radio');
   await expect(getAmount('2 oz')).toBeVisible();
 
-  await app.tap('More servings');
+  await app.tapControl('More servings');
   await expect(getAmount('4 oz')).toBeVisible();
 });
 
@@ -136,16 +136,16 @@ test('8. a note and an adaptation survive a restart, and makeable uses the adapt
   app,
   page,
 }) => {
-  await app.open('/recipe/virgin-mojito', {
+  await app.openPath('/recipe/virgin-mojito', {
     bar: toBarRecords(['mint', 'lime-juice', 'soda-water']),
   });
-  await app.tap('Edit note');
+  await app.tapControl('Edit note');
   await app.fillField('My note', 'Chill the glass first.');
-  await app.tap('Save');
+  await app.tapControl('Save');
   await expect(app.getText('Can make')).toBeHidden();
-  await app.tap('Adapt');
-  await app.tap('Remove Simple syrup');
-  await app.tap('Save');
+  await app.tapControl('Adapt');
+  await app.tapControl('Remove Simple syrup');
+  await app.tapControl('Save');
   await page.waitForURL('/recipe/virgin-mojito');
 
   await page.reload();
@@ -154,15 +154,15 @@ test('8. a note and an adaptation survive a restart, and makeable uses the adapt
   await expect(app.getControl('radio', 'My version')).toBeChecked();
   await expect(app.getLine('Simple syrup')).toBeHidden();
   await expect(app.getText('Can make')).toBeVisible();
-  await app.tap('Original', 'radio');
+  await app.tapControl('Original', 'radio');
   await expect(app.getLine('Simple syrup')).toBeVisible();
 });
 
 test('9. an amount of 0 blocks saving with an inline error', async ({ app }) => {
-  await app.open('/recipe/virgin-mojito/adapt');
+  await app.openPath('/recipe/virgin-mojito/adapt');
 
   await app.fillField('Amount of Lime juice', '0');
-  await app.tap('Save');
+  await app.tapControl('Save');
 
   await expect(app.getText('The amount must be more than 0 and at most 1,000 ml.')).toBeVisible();
   await expect(app.getTitle()).toHaveText('Adapt recipe');
@@ -172,12 +172,12 @@ test('10. switching to Turkish translates names, steps and tips without a restar
   app,
   page,
 }) => {
-  await app.open();
+  await app.openPath();
   await app.searchFor('mojito');
   await app.openTab('Tips');
   await app.openTab('Settings');
 
-  await app.tap('Türkçe', 'radio');
+  await app.tapControl('Türkçe', 'radio');
 
   await app.openTab('İpuçları');
   await expect(page.getByRole('button', { name: /^Naneyi/ }).first()).toBeVisible();
@@ -195,16 +195,16 @@ test('12. Erase my data empties the records and resets the settings', async ({ a
     unitLabel: 'leaf',
     optional: false,
   };
-  await app.open('/settings', {
+  await app.openPath('/settings', {
     bar: toBarRecords(MOJITO_IDS),
     favourites: [{ recipeId }],
     notes: [{ recipeId, text: 'Extra lime' }],
     adaptations: [{ recipeId, ingredients: [mintLine], steps: ['Chew.'] }],
   });
-  await app.tap('Dark', 'radio');
-  await app.tap('oz', 'radio');
+  await app.tapControl('Dark', 'radio');
+  await app.tapControl('oz', 'radio');
 
-  await app.tap('Erase my data');
+  await app.tapControl('Erase my data');
   await app.tapInDialog('Erase');
   await expect(app.getControl('radio', 'System')).toBeChecked();
   await page.reload();

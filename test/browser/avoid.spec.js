@@ -7,23 +7,23 @@ test('pregnancy: the preset hides drinks, which can still be shown and opened wi
   app,
   page,
 }) => {
-  await app.open('/settings');
-  await app.tap(/^What I avoid/);
-  await app.tap('Pregnancy', 'switch');
-  await app.tap('Go back');
+  await app.openPath('/settings');
+  await app.tapControl(/^What I avoid/);
+  await app.tapControl('Pregnancy', 'switch');
+  await app.tapControl('Go back');
   await app.openTab('Discover');
 
   await app.searchFor('espresso tonic');
   await expect(app.getText('1 drink is hidden by what you avoid')).toBeVisible();
   await expect(app.getCard('Espresso Tonic')).toBeHidden();
 
-  await app.tap('Show');
-  await app.tap('Surprise Me');
+  await app.tapControl('Show');
+  await app.tapControl('Surprise Me');
   await expect(app.getText('Nothing to pick from — loosen your filters')).toBeVisible();
 
   await app.getCard('Espresso Tonic').click();
   await expect(page.getByRole('alert')).toContainText('This needs something you avoid');
-  await app.tap('Contains: caffeine, quinine, grapefruit');
+  await app.tapControl('Contains: caffeine, quinine, grapefruit');
   await expect(page.getByRole('dialog')).toContainText('at most 200 mg a day');
 });
 
@@ -31,8 +31,8 @@ test('pregnancy: storage holds the flags of the preset but not the reason', asyn
   app,
   page,
 }) => {
-  await app.open('/settings/avoid');
-  await app.tap('Pregnancy', 'switch');
+  await app.openPath('/settings/avoid');
+  await app.tapControl('Pregnancy', 'switch');
 
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await expect.poll(readStorage).toContain('quinine');
@@ -42,25 +42,25 @@ test('pregnancy: storage holds the flags of the preset but not the reason', asyn
 test('with nothing avoided, almond milk stands in for milk and says that it adds nuts', async ({
   app,
 }) => {
-  await app.open('/recipe/salep', { bar: SALEP_WITH_ALMOND_MILK });
+  await app.openPath('/recipe/salep', { bar: SALEP_WITH_ALMOND_MILK });
 
   await expect(app.getLine('Milk')).toContainText('Substituted: using almond milk');
   await expect(app.getLine('Milk')).toContainText('Adds tree nuts');
   await expect(app.getControl('button', 'Contains: tree nuts')).toBeVisible();
 
-  await app.tap('Start mixing');
-  await app.tap('Next');
+  await app.tapControl('Start mixing');
+  await app.tapControl('Next');
   await expect(app.getText('Adds tree nuts')).toBeVisible();
 });
 
 test('nut allergy: almond milk in the bar is no longer a substitute', async ({ app, page }) => {
-  await app.open('/bar', { bar: SALEP_WITH_ALMOND_MILK });
+  await app.openPath('/bar', { bar: SALEP_WITH_ALMOND_MILK });
   await expect(app.getMakeableTile('Salep')).toBeVisible();
 
   await app.openTab('Settings');
-  await app.tap(/^What I avoid/);
-  await app.tap('Tree nuts', 'checkbox');
-  await app.tap('Go back');
+  await app.tapControl(/^What I avoid/);
+  await app.tapControl('Tree nuts', 'checkbox');
+  await app.tapControl('Go back');
   await app.openTab('My Bar');
 
   await expect(app.getText('Add ingredients to see what you can make')).toBeVisible();
@@ -70,20 +70,20 @@ test('nut allergy: almond milk in the bar is no longer a substitute', async ({ a
 });
 
 test('a drink whose avoided ingredient has a substitute shows that swap', async ({ app }) => {
-  await app.open('/recipe/salep', { avoidedFlags: [{ flag: 'milk' }, { flag: 'tree-nuts' }] });
+  await app.openPath('/recipe/salep', { avoidedFlags: [{ flag: 'milk' }, { flag: 'tree-nuts' }] });
   await expect(app.getLine('Milk')).toContainText(/You avoid this: use (oat|soya) milk/);
 });
 
 test('avoiding a fruit also hides the drinks that need its juice', async ({ app }) => {
-  await app.open('/', { avoidedIngredients: [{ ingredientId: 'pineapple' }] });
+  await app.openPath('/', { avoidedIngredients: [{ ingredientId: 'pineapple' }] });
   await app.searchFor('cinderella');
   await expect(app.getText('1 drink is hidden by what you avoid')).toBeVisible();
 });
 
 test('switching Pregnancy off keeps imitation spirits avoided', async ({ app }) => {
-  await app.open('/settings/avoid', { avoidedFlags: [{ flag: 'trace-alcohol' }] });
-  await app.tap('Pregnancy', 'switch');
-  await app.tap('Pregnancy', 'switch');
+  await app.openPath('/settings/avoid', { avoidedFlags: [{ flag: 'trace-alcohol' }] });
+  await app.tapControl('Pregnancy', 'switch');
+  await app.tapControl('Pregnancy', 'switch');
   await app.tapInDialog('Stop avoiding');
 
   await expect(app.getControl('checkbox', 'Caffeine')).not.toBeChecked();
@@ -91,13 +91,13 @@ test('switching Pregnancy off keeps imitation spirits avoided', async ({ app }) 
 });
 
 test('Ingredient Detail lists no avoided substitute', async ({ app }) => {
-  await app.open('/ingredient/milk', { avoidedFlags: [{ flag: 'tree-nuts' }] });
+  await app.openPath('/ingredient/milk', { avoidedFlags: [{ flag: 'tree-nuts' }] });
   await expect(app.getControl('button', 'Oat milk')).toBeVisible();
   await expect(app.getControl('button', 'Almond milk')).toBeHidden();
 });
 
 test('an avoided garnish says to leave it out', async ({ app }) => {
-  await app.open('/recipe/virgin-mojito', {
+  await app.openPath('/recipe/virgin-mojito', {
     avoidedIngredients: [{ ingredientId: 'lime' }],
   });
   await expect(app.getLine('Lime')).toContainText('Leave out');

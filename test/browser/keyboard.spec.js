@@ -4,7 +4,7 @@ import { expect, test } from './support/test.js';
 const MAX_TAB_PRESS_COUNT = 80;
 
 /** Moves the focus to `control` with the Tab key alone. */
-async function tabTo(control, key = 'Tab') {
+async function focusByKeyboard(control, key = 'Tab') {
   await control.waitFor();
   for (let pressCount = 0; pressCount < MAX_TAB_PRESS_COUNT; pressCount += 1) {
     if (await control.evaluate((element) => element === document.activeElement)) return;
@@ -14,15 +14,15 @@ async function tabTo(control, key = 'Tab') {
 }
 
 async function activateByKey(control, key = 'Enter') {
-  await tabTo(control);
+  await focusByKeyboard(control);
   await control.page().keyboard.press(key);
 }
 
 test('ticking a bar and mixing a drink work by keyboard', async ({ app, page }) => {
-  await app.open('/bar');
+  await app.openPath('/bar');
   await activateByKey(app.getControl('checkbox', 'Sugar'), 'Space');
   await activateByKey(app.getControl('checkbox', 'Lemon'), 'Space');
-  await tabTo(app.getMakeableTile('Lemonade'), 'Shift+Tab');
+  await focusByKeyboard(app.getMakeableTile('Lemonade'), 'Shift+Tab');
   await page.keyboard.press('Enter');
   await activateByKey(app.getControl('button', 'Start mixing'));
   await activateByKey(app.getControl('button', 'Next'));
@@ -34,8 +34,8 @@ test('the tab bar is reachable by keyboard without passing the whole grid', asyn
   app,
   page,
 }) => {
-  await app.open();
-  await tabTo(app.getControl('tab', 'Tips'), 'Shift+Tab');
+  await app.openPath();
+  await focusByKeyboard(app.getControl('tab', 'Tips'), 'Shift+Tab');
   await page.keyboard.press('Space');
   await expect(app.getTitle()).toHaveText('Tips');
 });
@@ -45,8 +45,8 @@ test('Tab visits the cards of a recycled grid in order', async ({ app, page }) =
     .recipes.map((recipe) => recipe.name.en)
     .sort(new Intl.Collator('en').compare)
     .slice(0, 30);
-  await app.open();
-  await tabTo(app.getCard(expectedNames[0]));
+  await app.openPath();
+  await focusByKeyboard(app.getCard(expectedNames[0]));
 
   for (const name of expectedNames.slice(1)) {
     await app.getCard(name).waitFor();
@@ -58,7 +58,7 @@ test('Tab visits the cards of a recycled grid in order', async ({ app, page }) =
 });
 
 test('filtering works by keyboard, and the focus returns to the Filter button', async ({ app }) => {
-  await app.open();
+  await app.openPath();
   await activateByKey(app.getControl('button', 'Filter'));
   await activateByKey(app.getControl('checkbox', 'Hot'), 'Space');
   await activateByKey(app.getControl('slider', 'Maximum prep time'), 'ArrowLeft');
@@ -72,13 +72,13 @@ test('filtering works by keyboard, and the focus returns to the Filter button', 
 });
 
 test('adapting a recipe works by keyboard', async ({ app, page }) => {
-  await app.open('/recipe/ayran');
+  await app.openPath('/recipe/ayran');
   await activateByKey(app.getControl('button', 'Adapt'));
   await activateByKey(app.getControl('button', 'Add ingredient'));
-  await tabTo(page.getByRole('searchbox'));
+  await focusByKeyboard(page.getByRole('searchbox'));
   await page.keyboard.type('lemon juice');
   await activateByKey(app.getControl('button', 'Lemon juice'));
-  await tabTo(app.getControl('textbox', 'Amount of Lemon juice'), 'Shift+Tab');
+  await focusByKeyboard(app.getControl('textbox', 'Amount of Lemon juice'), 'Shift+Tab');
   await page.keyboard.type('15');
   await activateByKey(app.getControl('button', 'Save'));
 
@@ -90,7 +90,7 @@ for (const [path, openerName] of [
   ['/settings', 'Erase my data'],
 ]) {
   test(`Escape closes what "${openerName}" opens and returns the focus`, async ({ app, page }) => {
-    await app.open(path);
+    await app.openPath(path);
     await activateByKey(app.getControl('button', openerName));
     await expect(page.getByRole('dialog')).toBeVisible();
 

@@ -8,7 +8,7 @@ for (const [path, tabName] of [
   ['/settings', 'Settings'],
 ]) {
   test(`${path} opens the ${tabName} tab`, async ({ app, page }) => {
-    await app.open(path);
+    await app.openPath(path);
     await expect(page.getByRole('tab', { selected: true })).toHaveText(tabName);
     await expect(page).toHaveTitle(`${tabName} · Ferah`);
   });
@@ -25,10 +25,10 @@ for (const [path, title, exitName] of [
   ['/unknown/page', 'Not found', 'Back to Discover'],
 ]) {
   test(`${path} opened cold has a way back to the tabs`, async ({ app, page }) => {
-    await app.open(path);
+    await app.openPath(path);
     await expect(page).toHaveTitle(`${title} · Ferah`);
 
-    await app.tap(exitName);
+    await app.tapControl(exitName);
 
     await expect(app.getControl('tab', 'Discover')).toBeVisible();
   });
@@ -38,10 +38,10 @@ test.describe(() => {
   test.use({ entry: 'dev' });
 
   test('a crash in a screen shows a way back', async ({ app }) => {
-    await app.open('/recipe/ayran?catalogue=broken');
+    await app.openPath('/recipe/ayran?catalogue=broken');
     await expect(app.getText('Something went wrong')).toBeVisible();
 
-    await app.tap('Back to Discover');
+    await app.tapControl('Back to Discover');
 
     await expect(app.getCard('Affogato')).toBeVisible();
   });

@@ -12,7 +12,7 @@ test('after one visit, a link opens with its picture while the network is off', 
   page,
   context,
 }) => {
-  await app.open('/tips');
+  await app.openPath('/tips');
   await app.waitUntilCached();
   await context.setOffline(true);
 
@@ -41,7 +41,7 @@ test.describe(() => {
     await page.addInitScript(() => {
       navigator.storage.persist = async () => (window.wasPersistenceRequested = true);
     });
-    await app.open();
+    await app.openPath();
     await expect.poll(() => page.evaluate(() => window.wasPersistenceRequested)).toBe(true);
   });
 });
@@ -62,8 +62,8 @@ test.describe(() => {
     page,
     entry,
   }, testInfo) => {
-    await app.open();
-    await app.tap('Favourite: Affogato', 'checkbox');
+    await app.openPath();
+    await app.tapControl('Favourite: Affogato', 'checkbox');
     await app.waitUntilCached();
 
     await appendFile(testInfo.outputPath(entry, 'index.html'), '<meta name="version" content="2">');

@@ -16,20 +16,20 @@ test.describe(() => {
   }) => {
     const name = 'Işıl Teyzemin Şerbeti';
     const stepText = 'Şekeri vişne suyunda eritip iyice soğutun.';
-    await app.open('/', { bar: toBarRecords(['sour-cherry-juice', 'sugar']) });
-    await app.tap('Yeni tarif');
+    await app.openPath('/', { bar: toBarRecords(['sour-cherry-juice', 'sugar']) });
+    await app.tapControl('Yeni tarif');
     await app.fillField('Ad', name);
     for (const [ingredientName, amountText] of [
       ['Vişne suyu', '1.000'],
       ['Toz şeker', '2,5 yemek kaşığı'],
     ]) {
-      await app.tap('Malzeme ekle');
+      await app.tapControl('Malzeme ekle');
       await app.pickIngredient(ingredientName);
       await app.fillField(`${ingredientName} miktarı`, amountText);
     }
     await app.fillField('1. adım', stepText);
-    await app.tap('Su bardağı', 'radio');
-    await app.tap('Kaydet');
+    await app.tapControl('Su bardağı', 'radio');
+    await app.tapControl('Kaydet');
     await expect(app.getTitle()).toHaveText(name);
 
     await page.goto('/');
@@ -38,7 +38,7 @@ test.describe(() => {
 
     await app.openTab('Ayarlar');
     const backupPath = await app.exportBackup();
-    await app.tap('Verilerimi sil');
+    await app.tapControl('Verilerimi sil');
     await app.tapInDialog('Sil');
     await app.openTab('Keşfet');
     await app.searchFor('IŞIL TEYZE');
@@ -57,13 +57,13 @@ test.describe(() => {
 });
 
 test('a copy can be renamed and reordered', async ({ app }) => {
-  await app.open('/recipe/virgin-mojito');
-  await app.tap('More actions');
-  await app.tap('Copy as my own recipe');
+  await app.openPath('/recipe/virgin-mojito');
+  await app.tapControl('More actions');
+  await app.tapControl('Copy as my own recipe');
   await app.fillField('Name', 'Garden Mojito');
-  await app.tap('Lime juice, options');
-  await app.tap('Move up');
-  await app.tap('Save');
+  await app.tapControl('Lime juice, options');
+  await app.tapControl('Move up');
+  await app.tapControl('Save');
 
   await expect(app.getTitle()).toHaveText('Garden Mojito');
   await expect(app.getControl('group', 'Ingredients').getByRole('button').first()).toContainText(
@@ -72,27 +72,27 @@ test('a copy can be renamed and reordered', async ({ app }) => {
 });
 
 test('Undo brings a deleted recipe back', async ({ app }) => {
-  await app.open('/', { ownRecipes: [HOUSE_COOLER] });
+  await app.openPath('/', { ownRecipes: [HOUSE_COOLER] });
   await app.searchFor('house');
   await app.getCard('House Cooler').click();
-  await app.tap('More actions');
-  await app.tap('Delete recipe');
+  await app.tapControl('More actions');
+  await app.tapControl('Delete recipe');
   await expect(app.getText('No drinks match these filters')).toBeVisible();
 
-  await app.tap('Undo');
+  await app.tapControl('Undo');
 
   await expect(app.getCard('House Cooler')).toBeVisible();
 });
 
 test('an own ingredient adds its allergen and makes the nutrition incomplete', async ({ app }) => {
-  await app.open('/recipe/ayran/adapt');
-  await app.tap('Add ingredient');
+  await app.openPath('/recipe/ayran/adapt');
+  await app.tapControl('Add ingredient');
   await app.searchFor('Menengiç paste');
-  await app.tap('Add as my own ingredient');
+  await app.tapControl('Add as my own ingredient');
   await app.tapInDialog('Tree nuts', 'checkbox');
   await app.tapInDialog('Save');
   await app.fillField('Amount of Menengiç paste', '10');
-  await app.tap('Save');
+  await app.tapControl('Save');
 
   await expect(
     app.getControl('button', 'Contains: milk, tree nuts. Contents unknown: Menengiç paste'),
@@ -109,18 +109,18 @@ for (const [description, text] of [
     page,
   }) => {
     await page.setViewportSize({ width: 320, height: 640 });
-    await app.open('/recipe/own-1/adapt', { ownRecipes: [HOUSE_COOLER] });
+    await app.openPath('/recipe/own-1/adapt', { ownRecipes: [HOUSE_COOLER] });
     await app.fillField('Name', text);
-    await app.tap('Save');
-    await app.tap('Edit note');
+    await app.tapControl('Save');
+    await app.tapControl('Edit note');
     await app.fillField('My note', text);
-    await app.tap('Save');
+    await app.tapControl('Save');
 
     await expect(app.getTitle()).toHaveText(text);
     await expect(app.getControl('button', `My note ${text}`)).toBeVisible();
     expect(await listClippedTexts(page)).toEqual([]);
 
-    await app.tap('Go back');
+    await app.tapControl('Go back');
     await app.searchFor(text);
     await expect(app.getControl('checkbox', `Favourite: ${text}`)).toBeVisible();
     expect(await listClippedTexts(page)).toEqual([]);
@@ -128,9 +128,9 @@ for (const [description, text] of [
 }
 
 test('a name over 80 characters is refused and kept', async ({ app }) => {
-  await app.open('/new-recipe?from=ayran');
+  await app.openPath('/new-recipe?from=ayran');
   await app.fillField('Name', 'a'.repeat(81));
-  await app.tap('Save');
+  await app.tapControl('Save');
 
   await expect(app.getText('A name can be at most 80 characters.')).toBeVisible();
   await expect(app.getControl('textbox', 'Name')).toHaveValue('a'.repeat(81));
@@ -138,12 +138,12 @@ test('a name over 80 characters is refused and kept', async ({ app }) => {
 
 test('a 31st line and a 31st step are refused', async ({ app }) => {
   const ingredients = Array(30).fill(createLine('apple-juice', 10, 'ml'));
-  await app.open('/recipe/own-1/adapt', {
+  await app.openPath('/recipe/own-1/adapt', {
     ownRecipes: [{ ...HOUSE_COOLER, ingredients, steps: Array(30).fill('Stir.') }],
   });
 
-  await app.tap('Add ingredient');
-  await app.tap('Add step');
+  await app.tapControl('Add ingredient');
+  await app.tapControl('Add step');
 
   await expect(app.getText('A recipe can have at most 30 ingredients.')).toBeVisible();
   await expect(app.getText('A recipe can have at most 30 steps.')).toBeVisible();
@@ -154,9 +154,9 @@ test('a 1,001st own recipe is refused and kept in the editor', async ({ app }) =
     ...HOUSE_COOLER,
     id: `own-${index}`,
   }));
-  await app.open('/new-recipe?from=ayran', { ownRecipes });
+  await app.openPath('/new-recipe?from=ayran', { ownRecipes });
   await app.fillField('Name', 'One too many');
-  await app.tap('Save');
+  await app.tapControl('Save');
 
   await expect(app.getText(/at most 1,000 own recipes/)).toBeVisible();
   await expect(app.getControl('textbox', 'Name')).toHaveValue('One too many');

@@ -19,10 +19,10 @@ const EXPECTED_TOTALS = {
 const getTotal = (app, ingredientName) => app.getLine(ingredientName, 'Everything you need');
 
 test('an iftar for twelve with three drinks has the expected totals', async ({ app, page }) => {
-  await app.open('/bar');
-  await app.tap('Party plan');
+  await app.openPath('/bar');
+  await app.tapControl('Party plan');
   for (const name of ['Rose Sherbet', 'Ayran', 'Lemonade']) {
-    await app.tap('Add a drink');
+    await app.tapControl('Add a drink');
     await app.searchFor(name);
     await page.getByRole('dialog').getByText(name, { exact: true }).click();
     await app.fillField(`Glasses of ${name}`, '12');
@@ -37,33 +37,33 @@ test('an iftar for twelve with three drinks has the expected totals', async ({ a
 });
 
 test('large totals show in quarts when ounces are chosen', async ({ app }) => {
-  await app.open('/bar/party', { partyItems: IFTAR_ITEMS });
-  await app.tap('oz', 'radio');
+  await app.openPath('/bar/party', { partyItems: IFTAR_ITEMS });
+  await app.tapControl('oz', 'radio');
   await expect(getTotal(app, 'Water')).toContainText('6 quarts 12 oz');
 });
 
 test('one tap puts what is missing on the shopping list', async ({ app, page }) => {
-  await app.open('/bar/party', {
+  await app.openPath('/bar/party', {
     partyItems: IFTAR_ITEMS,
     bar: toBarRecords(['sugar', 'salt', 'lemon']),
   });
-  await app.tap('Add missing to shopping list');
-  await app.tap('Open shopping list');
+  await app.tapControl('Add missing to shopping list');
+  await app.tapControl('Open shopping list');
   await expect(page.getByRole('checkbox')).toHaveText([/^Dried rose petals/, /^Yogurt/]);
 });
 
 test('the shared menu has a Contains line for each drink', async ({ app }) => {
-  await app.open('/bar/party', { partyItems: IFTAR_ITEMS });
-  await app.tap('Share menu');
+  await app.openPath('/bar/party', { partyItems: IFTAR_ITEMS });
+  await app.tapControl('Share menu');
   expect(await app.readSharedText()).toContain(
     'Ayran\nContains: milk\n\nLemonade\nContains: no listed',
   );
 });
 
 test('fizz and ice go in last', async ({ app }) => {
-  await app.open('/recipe/virgin-mojito');
-  await app.tap('More actions');
-  await app.tap('Add to party plan');
+  await app.openPath('/recipe/virgin-mojito');
+  await app.tapControl('More actions');
+  await app.tapControl('Add to party plan');
   await expect(app.getControl('group', 'Add last').getByRole('button')).toHaveText([
     /^Soda water/,
     /^Ice/,
@@ -72,17 +72,17 @@ test('fizz and ice go in last', async ({ app }) => {
 });
 
 test('a drink that cannot wait has nothing to make ahead', async ({ app }) => {
-  await app.open('/bar/party', { partyItems: [{ recipeId: 'affogato', glasses: 8 }] });
+  await app.openPath('/bar/party', { partyItems: [{ recipeId: 'affogato', glasses: 8 }] });
   await expect(app.getLine('Espresso', 'Make to order')).toBeVisible();
 });
 
 test('many spoons of a dry ingredient are shown by weight', async ({ app }) => {
-  await app.open('/bar/party', { partyItems: [{ recipeId: 'masala-chai', glasses: 200 }] });
+  await app.openPath('/bar/party', { partyItems: [{ recipeId: 'masala-chai', glasses: 200 }] });
   await expect(getTotal(app, 'Sugar')).toContainText(/\d kg/);
 });
 
 test('more than 200 glasses is refused inline', async ({ app }) => {
-  await app.open('/bar/party', { partyItems: IFTAR_ITEMS });
+  await app.openPath('/bar/party', { partyItems: IFTAR_ITEMS });
   await app.fillField('Glasses of Ayran', '201');
   await expect(app.getText('Type a whole number from 1 to 200.')).toBeVisible();
   await expect(app.getText('36 glasses')).toBeVisible();

@@ -10,19 +10,19 @@ const createFile = (text) => ({
 });
 
 test('ounces stay chosen after a restart', async ({ app, page }) => {
-  await app.open('/settings');
-  await app.tap('oz', 'radio');
+  await app.openPath('/settings');
+  await app.tapControl('oz', 'radio');
   await page.goto('/recipe/virgin-mojito');
   await expect(app.getLine('Lime juice')).toContainText('1 oz');
 });
 
 test('two browser tabs keep each other’s ticks', async ({ app, page, context }) => {
   const otherApp = new AppDriver(await context.newPage());
-  await app.open('/bar');
-  await otherApp.open('/bar');
+  await app.openPath('/bar');
+  await otherApp.openPath('/bar');
 
-  await app.tap('Lemon', 'checkbox');
-  await otherApp.tap('Sugar', 'checkbox');
+  await app.tapControl('Lemon', 'checkbox');
+  await otherApp.tapControl('Sugar', 'checkbox');
 
   await expect(app.getControl('status', '2 ingredients owned')).toBeVisible();
   await page.reload();
@@ -34,24 +34,24 @@ test('a note that changes elsewhere during editing can be kept as well', async (
   context,
 }) => {
   const otherApp = new AppDriver(await context.newPage());
-  await app.open('/recipe/ayran/note');
+  await app.openPath('/recipe/ayran/note');
   await app.fillField('My note', 'More salt');
-  await otherApp.open('/recipe/ayran/note');
+  await otherApp.openPath('/recipe/ayran/note');
   await otherApp.fillField('My note', 'Add mint');
-  await otherApp.tap('Save');
+  await otherApp.tapControl('Save');
 
-  await app.tap('Keep both');
+  await app.tapControl('Keep both');
 
   await expect(app.getControl('textbox', 'My note')).toHaveValue('More salt\n\nAdd mint');
 });
 
 test('an unreadable value is reported and kept, and the rest opens', async ({ app, page }) => {
-  await app.open('/metadata.json', { bar: toBarRecords(['lemon']) });
+  await app.openPath('/metadata.json', { bar: toBarRecords(['lemon']) });
   await page.evaluate(() => localStorage.setItem('ferah/favourites', '{"half written'));
   await page.goto('/');
   await expect(page.getByRole('alert')).toContainText('could not be read');
 
-  await app.tap('Favourite: Affogato', 'checkbox');
+  await app.tapControl('Favourite: Affogato', 'checkbox');
   await app.openTab('My Bar');
 
   await expect(app.getControl('status', '1 ingredient owned')).toBeVisible();
@@ -59,8 +59,8 @@ test('an unreadable value is reported and kept, and the rest opens', async ({ ap
 });
 
 test('without a personal cloud, sync reports it and points to the backup file', async ({ app }) => {
-  await app.open('/settings');
-  await app.tap('Cloud sync', 'switch');
+  await app.openPath('/settings');
+  await app.tapControl('Cloud sync', 'switch');
 
   await expect(
     app.getText('Cloud storage unavailable — your data is safe on this device'),
@@ -69,10 +69,10 @@ test('without a personal cloud, sync reports it and points to the backup file', 
 });
 
 test('import offers to restore what was deleted since the backup', async ({ app }) => {
-  await app.open('/settings', { favourites: [{ recipeId: 'affogato' }] });
+  await app.openPath('/settings', { favourites: [{ recipeId: 'affogato' }] });
   const backupPath = await app.exportBackup();
   await app.openTab('Discover');
-  await app.tap('Favourite: Affogato', 'checkbox');
+  await app.tapControl('Favourite: Affogato', 'checkbox');
   await app.openTab('Settings');
 
   await app.chooseBackup(backupPath);
@@ -85,7 +85,7 @@ test('import offers to restore what was deleted since the backup', async ({ app 
 });
 
 test('a backup re-saved with a BOM, CRLF and indentation reads the same', async ({ app }) => {
-  await app.open('/settings', { bar: toBarRecords(['lemon']) });
+  await app.openPath('/settings', { bar: toBarRecords(['lemon']) });
   const backup = JSON.parse(await readFile(await app.exportBackup(), 'utf8'));
 
   await app.chooseBackup(
@@ -96,7 +96,7 @@ test('a backup re-saved with a BOM, CRLF and indentation reads the same', async 
 });
 
 test('a truncated backup gets a message that names the cause', async ({ app, page }) => {
-  await app.open('/settings');
+  await app.openPath('/settings');
   await app.chooseBackup(createFile('{"app":"ferah","format":1,"records":{"bar":['));
   await expect(page.getByRole('alert')).toContainText('cut short');
 });
@@ -105,16 +105,16 @@ test.describe(() => {
   test.use({ entry: 'dev' });
 
   test('a failed write is shown', async ({ app, page }) => {
-    await app.open('/?storage=failing');
-    await app.tap('Favourite: Affogato', 'checkbox');
+    await app.openPath('/?storage=failing');
+    await app.tapControl('Favourite: Affogato', 'checkbox');
     await expect(page.getByRole('alert')).toContainText('not saved yet');
   });
 
   test('a slow cloud blocks no screen and times out into the error', async ({ app, page }) => {
     await page.clock.install();
-    await app.open('/settings?cloud=slow');
-    await app.tap('Cloud sync', 'switch');
-    await app.tap('oz', 'radio');
+    await app.openPath('/settings?cloud=slow');
+    await app.tapControl('Cloud sync', 'switch');
+    await app.tapControl('oz', 'radio');
     await expect(app.getControl('radio', 'oz')).toBeChecked();
 
     await page.clock.fastForward('00:40');
@@ -123,8 +123,8 @@ test.describe(() => {
   });
 
   test('a working cloud shows the last sync time', async ({ app }) => {
-    await app.open('/settings');
-    await app.tap('Cloud sync', 'switch');
+    await app.openPath('/settings');
+    await app.tapControl('Cloud sync', 'switch');
     await expect(app.getText(/^On · Last synced \d/)).toBeVisible();
   });
 });

@@ -7,7 +7,7 @@ import {
   applyOpacity,
   createRandom,
   fillPath,
-  serializeDocument,
+  serialiseDocument,
 } from './graphics/index.js';
 import { drawIce } from './ice/index.js';
 import { drawLiquidBody, drawLiquidShading, drawLiquidSurface } from './liquid/body.js';
@@ -68,7 +68,7 @@ export function drawDrink(scene) {
     stillLife.inFront,
     isHot && drawSteam(scene, createChild('steam')),
   ];
-  return serializeDocument([
+  return serialiseDocument([
     drawBackdrop(scene, createChild('backdrop')),
     applyZoom(scene.zoom, subject),
   ]);

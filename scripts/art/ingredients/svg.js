@@ -1,7 +1,7 @@
 // A shape is SVG markup or a nested array of shapes, painted in order.
 import { createHash } from 'node:crypto';
 
-export function serializeShape(shape) {
+export function serialiseShape(shape) {
   return [shape].flat(Infinity).join('');
 }
 
@@ -29,20 +29,20 @@ export function fillCenteredRect({ top, width, height, radius = 2 }, color) {
 }
 
 export function applyOpacity(shape, opacity) {
-  return `<g opacity="${opacity}">${serializeShape(shape)}</g>`;
+  return `<g opacity="${opacity}">${serialiseShape(shape)}</g>`;
 }
 
 export function clipShape(shape, pathData) {
   // A content hash keeps the markup deterministic, so unchanged thumbnails are not redrawn.
   const clipId = `clip-${createHash('sha1').update(pathData).digest('hex').slice(0, 8)}`;
   return `<clipPath id="${clipId}"><path d="${pathData}"/></clipPath>
-    <g clip-path="url(#${clipId})">${serializeShape(shape)}</g>`;
+    <g clip-path="url(#${clipId})">${serialiseShape(shape)}</g>`;
 }
 
 /** Scales `shape`, rotates it clockwise by `angle` degrees, then translates it by `offset`. */
 export function transformShape(shape, { offset = [0, 0], angle = 0, scale = 1 }) {
   const transform = `translate(${offset.join(' ')}) rotate(${angle}) scale(${scale})`;
-  return `<g transform="${transform}">${serializeShape(shape)}</g>`;
+  return `<g transform="${transform}">${serialiseShape(shape)}</g>`;
 }
 
 /** Draws `shape` once for each transform, given as [offsetX, offsetY, angle?, scale?]. */
@@ -60,5 +60,5 @@ export function repeatRadially(shape, count) {
 
 /** Draws `shape` together with its reflection in the vertical axis. */
 export function mirrorShape(shape) {
-  return [shape, `<g transform="scale(-1 1)">${serializeShape(shape)}</g>`];
+  return [shape, `<g transform="scale(-1 1)">${serialiseShape(shape)}</g>`];
 }

@@ -1,4 +1,4 @@
-import { serializeShape, transformShape } from './svg.js';
+import { serialiseShape, transformShape } from './svg.js';
 
 export const THUMBNAIL_SIZE = 240;
 const BACKGROUND_OPACITY = 0.22;
@@ -18,6 +18,6 @@ function arrangeShapes(subject, accent) {
 export function renderThumbnail({ tint, subject, accent }) {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${THUMBNAIL_SIZE}" height="${THUMBNAIL_SIZE}" viewBox="-50 -50 100 100">
     <rect x="-50" y="-50" width="100" height="100" fill="${tint}" opacity="${BACKGROUND_OPACITY}"/>
-    ${serializeShape(arrangeShapes(subject, accent))}
+    ${serialiseShape(arrangeShapes(subject, accent))}
   </svg>`;
 }

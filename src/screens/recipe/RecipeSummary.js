@@ -6,7 +6,7 @@ import { CanMakeBadge, PillList } from '../../components/Badges.js';
 import { Icon } from '../../components/Icon.js';
 import { RecipePicture } from '../../components/Pictures.js';
 import { CARD_RADIUS } from '../../constants/layout.js';
-import { capitalise } from '../../domain/lineText.js';
+import { capitaliseText } from '../../domain/lineText.js';
 import { useUserState } from '../../hooks/useApp.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -139,7 +139,7 @@ export const RecipeSummary = memo(function RecipeSummary({ recipe, showsOriginal
       {equipment !== '' && (
         <AppText color="onSurfaceVariant">
           <AppText variant="labelLarge">{t('recipe.equipment')}</AppText>
-          {`  ${capitalise(equipment, language)}`}
+          {`  ${capitaliseText(equipment, language)}`}
         </AppText>
       )}
     </View>

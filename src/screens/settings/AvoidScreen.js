@@ -11,7 +11,7 @@ import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { SwitchRow } from '../../components/SwitchRow.js';
 import { ANIMAL_FLAG, AVOID_PRESETS, CAUTION_FLAGS } from '../../constants/flags.js';
 import { listAvoidableAllergens, listRemovableFlags } from '../../domain/avoid.js';
-import { capitalise, joinFlags } from '../../domain/lineText.js';
+import { capitaliseText, joinFlags } from '../../domain/lineText.js';
 import { useActions, useUserState } from '../../hooks/useApp.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import {
@@ -35,7 +35,7 @@ export function AvoidScreen() {
 
   const flagChipProps = {
     selectedValues: [...avoidedFlags],
-    getLabel: (flag) => capitalise(t(`flags.${flag}`), language),
+    getLabel: (flag) => capitaliseText(t(`flags.${flag}`), language),
     onToggle: useCallback(
       (flag, isAvoided) => setFlagsAvoided([flag], isAvoided),
       [setFlagsAvoided],
@@ -52,7 +52,7 @@ export function AvoidScreen() {
             <SwitchRow
               key={preset}
               title={t(`avoidPresets.${preset}`)}
-              subtitle={capitalise(joinFlags(flags, t), language)}
+              subtitle={capitaliseText(joinFlags(flags, t), language)}
               isOn={flags.every((flag) => avoidedFlags.has(flag))}
               onChange={(isOn) =>
                 isOn ? setFlagsAvoided(flags, true) : setFlagsToRemove(listRemovableFlags(flags))
@@ -81,7 +81,7 @@ export function AvoidScreen() {
       {flagsToRemove && (
         <ConfirmDialog
           title={t('avoid.removeTitle')}
-          text={capitalise(joinFlags(flagsToRemove, t), language)}
+          text={capitaliseText(joinFlags(flagsToRemove, t), language)}
           confirmLabel={t('avoid.remove')}
           onConfirm={removeFlags}
           onCancel={() => setFlagsToRemove(null)}

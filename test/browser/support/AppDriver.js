@@ -32,7 +32,7 @@ export class AppDriver {
   }
 
   /** Opens `path` on a device that already holds `recordsByKind`. */
-  async open(path = '/', recordsByKind = null) {
+  async openPath(path = '/', recordsByKind = null) {
     if (recordsByKind) {
       await this.page.goto('/metadata.json');
       const entries = await createStorageEntries(recordsByKind);
@@ -76,7 +76,7 @@ export class AppDriver {
     });
   }
 
-  async tap(name, role = 'button') {
+  async tapControl(name, role = 'button') {
     await this.getControl(role, name).click();
   }
 
@@ -85,7 +85,7 @@ export class AppDriver {
   }
 
   async openTab(name) {
-    await this.tap(name, 'tab');
+    await this.tapControl(name, 'tab');
   }
 
   async fillField(name, text) {
@@ -110,20 +110,20 @@ export class AppDriver {
   }
 
   async applyFilters(...chipNames) {
-    await this.tap(/^Filter/);
+    await this.tapControl(/^Filter/);
     for (const name of chipNames) await this.tapInDialog(name, 'checkbox');
-    await this.tap(/^Apply/);
+    await this.tapControl(/^Apply/);
   }
 
   async exportBackup() {
     const downloadPromise = this.page.waitForEvent('download');
-    await this.tap(/^(Export backup|Yedek al)/);
+    await this.tapControl(/^(Export backup|Yedek al)/);
     return (await downloadPromise).path();
   }
 
   async chooseBackup(file) {
     const chooserPromise = this.page.waitForEvent('filechooser');
-    await this.tap(/^(Import backup|Yedekten yükle)/);
+    await this.tapControl(/^(Import backup|Yedekten yükle)/);
     await (await chooserPromise).setFiles(file);
   }
 

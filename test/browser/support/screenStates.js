@@ -108,7 +108,7 @@ function getTextPrefix(textKey, language) {
 }
 
 export async function openScreenState(app, { path, isEmpty, steps = [] }, language, search = '') {
-  await app.open(path + search, isEmpty ? null : FULL_RECORDS);
+  await app.openPath(path + search, isEmpty ? null : FULL_RECORDS);
   await app.page.getByRole('button').first().waitFor();
   for (const step of steps) {
     if (typeof step === 'function') await step(app);

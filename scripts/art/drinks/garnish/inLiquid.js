@@ -22,7 +22,7 @@ const SUBMERGED_OPACITY = { clear: 0.62, cloudy: 0.24, opaque: 0 };
 const VEIL_OPACITY = { clear: 0.12, cloudy: 0.4, opaque: 0.95 };
 
 /** Stands a long garnish on the floor, leaning towards `side` (-1 is left, 1 is right). */
-function standInLiquid({ vessel, liquid, mound }, random, garnish, side, overhang) {
+function placeInLiquid({ vessel, liquid, mound }, random, garnish, side, overhang) {
   const footHeight = vessel.floorHeight + 22;
   const foot = addPoints(vessel.getAxisPoint(footHeight), [
     -side * vessel.getInnerRadius(footHeight) * 0.4,
@@ -48,18 +48,18 @@ function standInLiquid({ vessel, liquid, mound }, random, garnish, side, overhan
   };
 }
 
-export function standStraw(scene, random, garnish) {
-  return standInLiquid(scene, random, garnish, -1, 145);
+export function placeStraw(scene, random, garnish) {
+  return placeInLiquid(scene, random, garnish, -1, 145);
 }
 
-export function standStick(scene, random, garnish) {
+export function placeStickInLiquid(scene, random, garnish) {
   const hasKind = (...kinds) => scene.garnishes.some(({ kind }) => kinds.includes(kind));
   const isRightTaken = hasKind('slice', 'twist') && !scene.vessel.handle;
-  if (!isRightTaken) return standInLiquid(scene, random, garnish, 1, 125);
-  return standInLiquid(scene, random, garnish, hasKind('straw') ? -0.2 : -1, 135);
+  if (!isRightTaken) return placeInLiquid(scene, random, garnish, 1, 125);
+  return placeInLiquid(scene, random, garnish, hasKind('straw') ? -0.2 : -1, 135);
 }
 
-export function coilInLiquid({ vessel, liquid }, random, garnish) {
+export function placeSpiralInLiquid({ vessel, liquid }, random, garnish) {
   const topHeight = vessel.rimHeight + random.nextFloat(20, 30);
   const drawing = applyTransform(
     { position: vessel.getAxisPoint(topHeight) },
@@ -88,7 +88,7 @@ function findFreePosition({ vessel, liquid }, random, { radius, zone }, occupied
 }
 
 /** Spreads all `inclusions` together, so that different ingredients avoid one another. */
-export function spreadInclusions(scene, random, inclusions) {
+export function placeInclusions(scene, random, inclusions) {
   const { vessel, liquid, mound } = scene;
   const occupiedPoints = [];
   const drawItem = (inclusion) =>

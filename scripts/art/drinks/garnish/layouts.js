@@ -8,68 +8,81 @@
  * rim, top                  behind the front wall of the vessel
  * frontRim, front           in front of the vessel
  */
-import { coilInLiquid, spreadInclusions, standStick, standStraw } from './inLiquid.js';
+import {
+  placeSpiralInLiquid,
+  placeInclusions,
+  placeStickInLiquid,
+  placeStraw,
+} from './inLiquid.js';
 import {
   arrangeLeaves,
-  dustSurface,
-  floatFlatItems,
-  floatScoop,
-  floatSlice,
-  laySprig,
-  pipeCream,
-  plantSprig,
-  restPieces,
-  scatterSprinkles,
-  tuckSlice,
+  placePowder,
+  placeFlatItemsOnSurface,
+  placeScoop,
+  placeSliceOnSurface,
+  placeFlatSprig,
+  placeCream,
+  placeUprightSprig,
+  placePiecesOnSurface,
+  placeSprinkles,
+  placeSliceInsideRim,
 } from './onSurface.js';
 import {
-  crustRim,
-  hangOnRim,
-  layPiecesOnSaucer,
-  layStickOnSaucer,
-  skewerPieces,
-  slotOnRim,
+  placeRimCoating,
+  placeOverRim,
+  placePiecesOnSaucer,
+  placeStickOnSaucer,
+  placePiecesOnSkewer,
+  placeSliceOnRim,
 } from './onVessel.js';
 
 // Whole fruit sinks unless ice or cream holds it up.
-function restOrSkewerPieces(scene, ...placementArguments) {
-  return (scene.mound.height > 0 ? restPieces : skewerPieces)(scene, ...placementArguments);
+function placePieces(scene, ...placementArguments) {
+  return (scene.mound.height > 0 ? placePiecesOnSurface : placePiecesOnSkewer)(
+    scene,
+    ...placementArguments,
+  );
 }
 
 // Slices on both sides of the rim look like ears, so any after the first go inside the glass.
-function slotOrTuckSlice(scene, random, garnish, slotIndex) {
-  return (slotIndex === 0 ? slotOnRim : tuckSlice)(scene, random, garnish, slotIndex);
+function placeSlice(scene, random, garnish, slotIndex) {
+  return (slotIndex === 0 ? placeSliceOnRim : placeSliceInsideRim)(
+    scene,
+    random,
+    garnish,
+    slotIndex,
+  );
 }
 
 const TALL_LAYOUT = {
-  slice: slotOrTuckSlice,
-  twist: hangOnRim,
-  crust: crustRim,
-  sprig: plantSprig,
-  branch: standStick,
+  slice: placeSlice,
+  twist: placeOverRim,
+  crust: placeRimCoating,
+  sprig: placeUprightSprig,
+  branch: placeStickInLiquid,
   leaf: arrangeLeaves,
-  piece: restOrSkewerPieces,
-  flat: floatFlatItems,
-  sprinkle: scatterSprinkles,
-  dust: dustSurface,
-  cream: pipeCream,
-  scoop: floatScoop,
-  stick: standStick,
-  straw: standStraw,
-  spiral: coilInLiquid,
+  piece: placePieces,
+  flat: placeFlatItemsOnSurface,
+  sprinkle: placeSprinkles,
+  dust: placePowder,
+  cream: placeCream,
+  scoop: placeScoop,
+  stick: placeStickInLiquid,
+  straw: placeStraw,
+  spiral: placeSpiralInLiquid,
 };
 
 const LAYOUTS = {
   tall: TALL_LAYOUT,
-  bowl: { ...TALL_LAYOUT, slice: tuckSlice },
-  shallow: { ...TALL_LAYOUT, sprig: laySprig, branch: laySprig },
+  bowl: { ...TALL_LAYOUT, slice: placeSliceInsideRim },
+  shallow: { ...TALL_LAYOUT, sprig: placeFlatSprig, branch: placeFlatSprig },
   saucer: {
     ...TALL_LAYOUT,
-    slice: floatSlice,
-    sprig: laySprig,
-    branch: laySprig,
-    stick: layStickOnSaucer,
-    piece: layPiecesOnSaucer,
+    slice: placeSliceOnSurface,
+    sprig: placeFlatSprig,
+    branch: placeFlatSprig,
+    stick: placeStickOnSaucer,
+    piece: placePiecesOnSaucer,
   },
 };
 
@@ -87,6 +100,6 @@ export function placeGarnishes(scene, random) {
       .filter((earlier) => getSlotGroup(earlier) === getSlotGroup(garnish)).length;
     return layout[garnish.kind](scene, random.createChild(garnish.id), garnish, slotIndex);
   });
-  placements.unshift(spreadInclusions(scene, random.createChild('inclusions'), inclusions));
+  placements.unshift(placeInclusions(scene, random.createChild('inclusions'), inclusions));
   return (layerName) => placements.map((layers) => layers[layerName]);
 }

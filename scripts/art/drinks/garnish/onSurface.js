@@ -23,7 +23,7 @@ function getShadowColor({ liquid }) {
   return darkenColor(liquid.top, 0.55);
 }
 
-export function plantSprig({ vessel, liquid, mound, garnishes }, random, garnish) {
+export function placeUprightSprig({ vessel, liquid, mound, garnishes }, random, garnish) {
   const scale = Math.min(vessel.garnishScale, 1.05);
   const sharesRim = garnishes.some(({ kind }) => kind === 'slice' || kind === 'twist');
   // A sprig with no ice to hold it up sits lower and leans on the rim.
@@ -38,7 +38,7 @@ export function plantSprig({ vessel, liquid, mound, garnishes }, random, garnish
   return { foliage: applyClip(traceCanvas(0, liquid.surfaceY + 8), drawing) };
 }
 
-export function laySprig(scene, random, garnish) {
+export function placeFlatSprig(scene, random, garnish) {
   const position = scene.mound.getPoint([0.08, 0.1]);
   const drawing = applyTransform({ rotation: 58, scale: 0.92 }, garnish.draw(random));
   return {
@@ -61,7 +61,7 @@ export function arrangeLeaves(scene, random, garnish) {
   };
 }
 
-export function tuckSlice({ vessel, liquid, mound }, random, garnish, slotIndex) {
+export function placeSliceInsideRim({ vessel, liquid, mound }, random, garnish, slotIndex) {
   const side = slotIndex % 2 ? -1 : 1;
   const position = [
     vessel.centerX + side * (vessel.rimRadius - SLICE_HALF_WIDTH),
@@ -74,7 +74,7 @@ export function tuckSlice({ vessel, liquid, mound }, random, garnish, slotIndex)
   return { rear: applyClip(traceCanvas(0, liquid.surfaceY + 4), drawing), submerged: drawing };
 }
 
-export function floatSlice(scene, random, garnish) {
+export function placeSliceOnSurface(scene, random, garnish) {
   const drawing = applyTransform({ rotation: 70 }, garnish.draw(random));
   const transform = {
     position: scene.mound.getPoint([0.16, 0]),
@@ -83,7 +83,7 @@ export function floatSlice(scene, random, garnish) {
   return { top: applyDropShadow(getShadowColor(scene), applyTransform(transform, drawing)) };
 }
 
-export function floatFlatItems(scene, random, garnish) {
+export function placeFlatItemsOnSurface(scene, random, garnish) {
   const items = listDiscPoints(random, garnish.count, 0.26).map(([across, depth]) =>
     applyTransform(
       { position: scene.mound.getPoint([across, depth * 1.6]), scale: [1.15, 0.75] },
@@ -93,7 +93,7 @@ export function floatFlatItems(scene, random, garnish) {
   return { top: applyDropShadow(getShadowColor(scene), items) };
 }
 
-export function restPieces(scene, random, garnish, slotIndex) {
+export function placePiecesOnSurface(scene, random, garnish, slotIndex) {
   const { mound, vessel } = scene;
   const pieces = mapRange(garnish.count, (progress, index) => {
     const across = ((progress - 0.5) * (garnish.count - 1) * 60 - slotIndex * 70) / mound.radius;
@@ -113,7 +113,7 @@ export function restPieces(scene, random, garnish, slotIndex) {
   return { top: pieces };
 }
 
-export function scatterSprinkles(scene, random, garnish) {
+export function placeSprinkles(scene, random, garnish) {
   const items = listDiscPoints(random, garnish.count, Math.min(0.64, 115 / scene.mound.radius)).map(
     (point) => {
       const position = scene.mound.getPoint(
@@ -128,7 +128,7 @@ export function scatterSprinkles(scene, random, garnish) {
   return { top: applyDropShadow(getShadowColor(scene), items, 0.4) };
 }
 
-export function dustSurface({ vessel, mound }, random, { color }) {
+export function placePowder({ vessel, mound }, random, { color }) {
   const startAngle = random.nextAngle();
   const spiralAngle = random.pickItem([5, 9.5, 11]);
   const trail = mapRange(44, (progress) => {
@@ -154,7 +154,7 @@ export function dustSurface({ vessel, mound }, random, { color }) {
   return { dust: trail };
 }
 
-export function pipeCream({ vessel, liquid, mound }) {
+export function placeCream({ vessel, liquid, mound }) {
   return {
     mound: applyTransform(
       { position: vessel.getAxisPoint(liquid.level) },
@@ -163,7 +163,7 @@ export function pipeCream({ vessel, liquid, mound }) {
   };
 }
 
-export function floatScoop({ vessel, liquid, mound }, random, { colors }) {
+export function placeScoop({ vessel, liquid, mound }, random, { colors }) {
   return {
     mound: applyTransform({ position: vessel.getAxisPoint(liquid.level + 4) }, [
       drawGlow([10, 14], [mound.radius * 1.3, mound.radius * 0.4], liquid.dark, 0.6),

@@ -29,7 +29,7 @@ function getRimSide(vessel, slotIndex) {
   return (vessel.handle ? -1 : 1) * (slotIndex % 2 ? -1 : 1);
 }
 
-export function slotOnRim({ vessel, liquid }, random, garnish, slotIndex) {
+export function placeSliceOnRim({ vessel, liquid }, random, garnish, slotIndex) {
   const side = getRimSide(vessel, slotIndex);
   const position = [vessel.centerX + side * vessel.rimRadius, vessel.rimY - 24];
   const scale = [side * 0.88 * vessel.garnishScale, vessel.garnishScale];
@@ -47,7 +47,7 @@ export function slotOnRim({ vessel, liquid }, random, garnish, slotIndex) {
   return { rim: applyMask(dimmedByLiquid, drawing) };
 }
 
-export function hangOnRim({ vessel, backdrop }, random, garnish, slotIndex) {
+export function placeOverRim({ vessel, backdrop }, random, garnish, slotIndex) {
   const side = getRimSide(vessel, slotIndex);
   const position = addPoints(vessel.getWallPoint(vessel.rimHeight, side * 0.93), [0, -4]);
   const drawing = applyTransform(
@@ -57,7 +57,7 @@ export function hangOnRim({ vessel, backdrop }, random, garnish, slotIndex) {
   return { front: applyDropShadow(backdrop.shadow, drawing, 0.5) };
 }
 
-export function skewerPieces({ vessel, liquid }, random, garnish, slotIndex) {
+export function placePiecesOnSkewer({ vessel, liquid }, random, garnish, slotIndex) {
   const halfLength = clampValue(vessel.rimRadius + 40, 130, 185);
   const pieces = mapRange(garnish.count, (progress) =>
     applyTransform(
@@ -94,7 +94,7 @@ export function skewerPieces({ vessel, liquid }, random, garnish, slotIndex) {
   };
 }
 
-export function crustRim({ vessel }, random, { grain: [radius, flatness], colors }) {
+export function placeRimCoating({ vessel }, random, { grain: [radius, flatness], colors }) {
   function drawGrains(angleRange, count) {
     return mapRange(count, () => {
       const angle = random.nextFloat(...angleRange);
@@ -117,7 +117,7 @@ export function crustRim({ vessel }, random, { grain: [radius, flatness], colors
   };
 }
 
-function restOnSaucer({ vessel, backdrop }, slotIndex, drawing) {
+function placeOnSaucer({ vessel, backdrop }, slotIndex, drawing) {
   const angle = slotIndex % 2 ? 0.85 : 2.25;
   const position = addPoints(
     vessel.getAxisPoint(6),
@@ -131,15 +131,15 @@ function restOnSaucer({ vessel, backdrop }, slotIndex, drawing) {
   };
 }
 
-export function layStickOnSaucer(scene, random, garnish, slotIndex) {
-  return restOnSaucer(
+export function placeStickOnSaucer(scene, random, garnish, slotIndex) {
+  return placeOnSaucer(
     scene,
     slotIndex,
     applyTransform({ position: [-100, -38], rotation: 109 }, garnish.draw(random, 230)),
   );
 }
 
-export function layPiecesOnSaucer(scene, random, garnish, slotIndex) {
+export function placePiecesOnSaucer(scene, random, garnish, slotIndex) {
   const pieces = mapRange(garnish.count, (_, index) =>
     applyTransform(
       {
@@ -150,5 +150,5 @@ export function layPiecesOnSaucer(scene, random, garnish, slotIndex) {
       garnish.draw(random),
     ),
   );
-  return restOnSaucer(scene, slotIndex, pieces);
+  return placeOnSaucer(scene, slotIndex, pieces);
 }

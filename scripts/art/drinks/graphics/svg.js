@@ -20,27 +20,27 @@ function formatAttributeName(name) {
     : name;
 }
 
-export function serializeDocument(drawing) {
+export function serialiseDocument(drawing) {
   const definitions = new Map();
 
-  function serializeValue(value) {
+  function serialiseValue(value) {
     if (typeof value === 'string') return value;
     if (typeof value === 'number') return formatNumber(value);
-    const markup = serializeNode(value);
+    const markup = serialiseNode(value);
     if (!definitions.has(markup)) definitions.set(markup, `def${definitions.size}`);
     return `url(#${definitions.get(markup)})`;
   }
 
-  function serializeNode(node) {
+  function serialiseNode(node) {
     if (!node) return '';
-    if (Array.isArray(node)) return node.map(serializeNode).join('');
+    if (Array.isArray(node)) return node.map(serialiseNode).join('');
     const attributes = Object.entries(node.attributes)
-      .map(([name, value]) => `${formatAttributeName(name)}="${serializeValue(value)}"`)
+      .map(([name, value]) => `${formatAttributeName(name)}="${serialiseValue(value)}"`)
       .join(' ');
-    return `<${node.tag} ${attributes}>${serializeNode(node.children)}</${node.tag}>`;
+    return `<${node.tag} ${attributes}>${serialiseNode(node.children)}</${node.tag}>`;
   }
 
-  const body = serializeNode(drawing);
+  const body = serialiseNode(drawing);
   const defs = [...definitions].map(([markup, id]) => markup.replace(' ', ` id="${id}" `)).join('');
   const viewBox = `0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}`;
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}"><defs>${defs}</defs>${body}</svg>`;

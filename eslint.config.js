@@ -34,7 +34,13 @@ const MISSING_IN_HERMES = [
 export default defineConfig([
   { ignores: ['**/dist/', 'build/', '**/.expo/', 'ios/', 'android/', 'test-results/'] },
   expoConfig,
-  { rules: { 'no-unused-vars': ['error', { ignoreRestSiblings: true }], 'no-empty': 'error' } },
+  {
+    rules: {
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'no-empty': 'error',
+      'import/named': 'error',
+    },
+  },
   {
     files: ['src/**', 'App.js', 'index.js'],
     rules: {

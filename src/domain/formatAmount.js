@@ -2,8 +2,8 @@ import { ML_PER_OZ } from '../constants/units.js';
 import { formatNumber, roundToDecimals } from '../i18n/numbers.js';
 import { getLineGrams, getMeasuredMl } from './nutrition.js';
 
-export const MIN_LIQUID_GRAMS_PER_ML = 0.9;
-const OZ_PER_QUART = 32;
+export const OZ_PER_QUART = 32;
+const MIN_LIQUID_GRAMS_PER_ML = 0.9;
 
 // Beyond this many spoons, dashes or pinches, the amount is shown by volume or weight.
 const MAX_SMALL_MEASURE_COUNT = 12;

@@ -176,3 +176,9 @@ describe('parseAmount', () => {
     });
   });
 });
+
+test('a typed quart is stored in ml', () => {
+  expect(parseAmount('1 qt', 'ml', 'en')).toEqual({
+    amount: { amountMl: 946.35, count: null, unitLabel: null },
+  });
+});

@@ -1,10 +1,9 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 
 import { useViewState } from './useApp.js';
+import { useClockPolling } from './useClockPolling.js';
 import { useForegroundEffect } from './useForegroundEffect.js';
-
-const POLL_INTERVAL_MS = 250;
 
 /** Ends due Cook Mode timers with a haptic and a message, whichever screen is open. */
 export function useTimerAlarms() {
@@ -20,9 +19,8 @@ export function useTimerAlarms() {
   }, [timers, finishTimer]);
 
   useForegroundEffect(finishDueTimers);
-  useEffect(() => {
-    if (timers.every((timer) => timer.isFinished)) return undefined;
-    const intervalId = setInterval(finishDueTimers, POLL_INTERVAL_MS);
-    return () => clearInterval(intervalId);
-  }, [timers, finishDueTimers]);
+  useClockPolling(
+    finishDueTimers,
+    timers.some((timer) => !timer.isFinished),
+  );
 }

@@ -1,3 +1,4 @@
+import { RECORD_KINDS } from '../domain/records/kinds.js';
 import { selectLiveRecord } from './selectors.js';
 
 const DEFAULT_PARTY_GLASSES = 8;
@@ -16,7 +17,8 @@ export function createActions({ userStore, viewStore, backupFiles, createId }) {
     return !error;
   }
 
-  function setMembership(kind, keyField, keys, isMember) {
+  function setMembership(kind, keys, isMember) {
+    const { keyField } = RECORD_KINDS[kind];
     if (isMember)
       return saveOrReport(
         kind,
@@ -27,14 +29,14 @@ export function createActions({ userStore, viewStore, backupFiles, createId }) {
   }
 
   function setInBar(ingredientIds, isInBar) {
-    const isSaved = setMembership('bar', 'ingredientId', ingredientIds, isInBar);
+    const isSaved = setMembership('bar', ingredientIds, isInBar);
     const boughtIds = ingredientIds.filter((id) => hasRecord('shopping', id));
     if (isSaved && isInBar && boughtIds.length > 0) deleteRecords('shopping', boughtIds);
     return isSaved;
   }
 
   function setOnShoppingList(ingredientIds, isListed) {
-    return setMembership('shopping', 'ingredientId', ingredientIds, isListed);
+    return setMembership('shopping', ingredientIds, isListed);
   }
 
   function offerUndo(textKey, name, undo) {
@@ -55,11 +57,10 @@ export function createActions({ userStore, viewStore, backupFiles, createId }) {
   return {
     setInBar,
     setOnShoppingList,
-    setFavourite: (recipeId, isFavourite) =>
-      setMembership('favourites', 'recipeId', [recipeId], isFavourite),
-    setFlagsAvoided: (flags, isAvoided) => setMembership('avoidedFlags', 'flag', flags, isAvoided),
+    setFavourite: (recipeId, isFavourite) => setMembership('favourites', [recipeId], isFavourite),
+    setFlagsAvoided: (flags, isAvoided) => setMembership('avoidedFlags', flags, isAvoided),
     setIngredientAvoided: (ingredientId, isAvoided) =>
-      setMembership('avoidedIngredients', 'ingredientId', [ingredientId], isAvoided),
+      setMembership('avoidedIngredients', [ingredientId], isAvoided),
 
     moveToBar(ingredientId, name) {
       const wasInBar = hasRecord('bar', ingredientId);

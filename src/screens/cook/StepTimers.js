@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText.js';
@@ -7,20 +7,17 @@ import { Icon } from '../../components/Icon.js';
 import { CARD_RADIUS } from '../../constants/layout.js';
 import { formatCountdown, getRemainingSeconds, getStepSeconds } from '../../domain/steps.js';
 import { useViewState } from '../../hooks/useApp.js';
+import { useClockPolling } from '../../hooks/useClockPolling.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { createThemedStyles } from '../../hooks/useTheme.js';
 
-const POLL_INTERVAL_MS = 250;
-
-function useRemainingSeconds(endsAtMs) {
+function useRemainingSeconds({ endsAtMs, isFinished }) {
   const [seconds, setSeconds] = useState(() => getRemainingSeconds(endsAtMs, Date.now()));
-  useEffect(() => {
-    const intervalId = setInterval(
-      () => setSeconds(getRemainingSeconds(endsAtMs, Date.now())),
-      POLL_INTERVAL_MS,
-    );
-    return () => clearInterval(intervalId);
-  }, [endsAtMs]);
+  const updateSeconds = useCallback(
+    () => setSeconds(getRemainingSeconds(endsAtMs, Date.now())),
+    [endsAtMs],
+  );
+  useClockPolling(updateSeconds, !isFinished);
   return seconds;
 }
 
@@ -28,7 +25,7 @@ function TimerCard({ timer }) {
   const styles = useStyles();
   const { t } = useLocale();
   const removeTimer = useViewState((view) => view.removeTimer);
-  const remainingSeconds = useRemainingSeconds(timer.endsAtMs);
+  const remainingSeconds = useRemainingSeconds(timer);
   const color = timer.isFinished ? 'onPrimary' : 'onPrimaryContainer';
   const label = t('timer.label', { step: timer.stepIndex + 1 });
   return (

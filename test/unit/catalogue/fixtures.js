@@ -1,4 +1,5 @@
 import { findContentProblems } from '../../../scripts/catalogue/checks/content.js';
+import { createIngredient as createMinimalIngredient } from '../../fixtures/builders.js';
 
 export function createLine(ingredientId, overrides) {
   return {
@@ -13,26 +14,9 @@ export function createLine(ingredientId, overrides) {
 
 export function createIngredient(id, name, overrides) {
   return {
-    id,
-    name,
-    category: 'pantry',
+    ...createMinimalIngredient(id, { name, nutrition: { usda: '14411' } }),
     description: { en: 'Keep it cold.', tr: 'Soğuk saklayın.' },
     flavourTags: ['neutral'],
-    substituteIds: [],
-    contains: [],
-    nutrition: {
-      kcal: 0,
-      carbsG: 0,
-      sugarG: 0,
-      proteinG: 0,
-      fatG: 0,
-      sodiumMg: 0,
-      caffeineMg: 0,
-      usda: '14411',
-    },
-    gramsPerMl: 1,
-    gramsPerUnit: {},
-    acidPercent: 0,
     ...overrides,
   };
 }
